@@ -1,0 +1,103 @@
+import { createParser } from 'eventsource-parser';
+import { signOut } from 'firebase/auth';
+import { ApiError, HTTP_STATUS } from '@morrow/functions/domain/ApiError';
+
+const IDLE_TIMEOUT_MS = 60_000;
+
+/** Resolves to the result of `sendRequest`, aborting it when it makes no progress for `timeoutMs`. */
+async function runWithIdleTimeout(sendRequest, timeoutMs = IDLE_TIMEOUT_MS) {
+  const abortController = new AbortController();
+  let timer;
+  const restartTimer = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => abortController.abort(), timeoutMs);
+  };
+
+  restartTimer();
+  try {
+    return await sendRequest(abortController.signal, restartTimer);
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError(HTTP_STATUS.serviceUnavailable, 'unreachable', error.message);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function createApiError({ status, code, message }) {
+  return new ApiError(status, code, message);
+}
+
+function buildJsonRequest(body) {
+  return { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
+}
+
+async function readEventStream(response, onChunk) {
+  let finalEvent;
+  const parser = createParser({
+    onEvent({ data }) {
+      const event = JSON.parse(data);
+      if ('chunk' in event) onChunk(event.chunk);
+      else finalEvent = event;
+    },
+  });
+  const reader = response.body.getReader();
+  const decoder = new TextDecoder();
+
+  while (!finalEvent) {
+    const { done, value } = await reader.read();
+    if (done) throw new Error('Event stream ended without a result');
+    parser.feed(decoder.decode(value, { stream: true }));
+  }
+  if (finalEvent.error) throw createApiError(finalEvent.error);
+  return finalEvent.result;
+}
+
+/** Returns the client for the `api` function. It acts only as `uid` and rejects with ApiError. */
+export function createApiClient({ firebase: { auth, apiUrl }, uid, onAccountDeleted }) {
+  async function fetchWithToken(path, request, forceRefresh) {
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== uid) {
+      throw new ApiError(HTTP_STATUS.unauthorized, 'unauthenticated', 'uid is not signed in');
+    }
+    const token = await auth.currentUser.getIdToken(forceRefresh);
+    const headers = { ...request.headers, Authorization: `Bearer ${token}` };
+    return fetch(`${apiUrl}/${path}`, { method: 'POST', ...request, headers });
+  }
+
+  async function fetchRoute(path, request) {
+    let response = await fetchWithToken(path, request, false);
+    if (response.status === HTTP_STATUS.unauthorized) {
+      response = await fetchWithToken(path, request, true);
+    }
+    if (response.ok) return response;
+
+    const error = createApiError((await response.json()).error);
+    if (error.code === 'unauthenticated') await signOut(auth);
+    if (error.code === 'account_deleted') await onAccountDeleted?.();
+    throw error;
+  }
+
+  /** Sends a `fetch` request, and resolves to the result of `readResponse`. */
+  function sendRequest(path, { timeoutMs, ...request }, readResponse) {
+    return runWithIdleTimeout(
+      async (signal) => readResponse(await fetchRoute(path, { ...request, signal })),
+      timeoutMs,
+    );
+  }
+
+  return {
+    sendRequest,
+    callRoute: (name, body = {}) =>
+      sendRequest(name, buildJsonRequest(body), (response) => response.json()),
+    /** Calls a streaming route, passing each chunk to `onChunk`, and resolves to its result. */
+    streamRoute: (name, body, onChunk) =>
+      runWithIdleTimeout(async (signal, restartTimer) => {
+        const response = await fetchRoute(name, { ...buildJsonRequest(body), signal });
+        return readEventStream(response, (chunk) => {
+          restartTimer();
+          onChunk(chunk);
+        });
+      }),
+  };
+}
