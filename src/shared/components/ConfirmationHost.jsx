@@ -1,0 +1,83 @@
+import { t } from 'i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { applyOpacity, colors, containerPresets, radius, spacing } from '@/shared/theme';
+import { Button } from './Button';
+import { Typography } from './Typography';
+
+const useConfirmationStore = create(() => ({ request: null }));
+
+/**
+ * Shows a dialog, and resolves to whether the user confirmed.
+ *
+ * @param {{ title: string, message: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} options
+ */
+export function requestConfirmation(options) {
+  useConfirmationStore.getState().request?.resolve(false);
+  return new Promise((resolve) =>
+    useConfirmationStore.setState({ request: { ...options, resolve } }),
+  );
+}
+
+export function confirmDiscard() {
+  return requestConfirmation({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
+export function ConfirmationHost() {
+  const request = useConfirmationStore((state) => state.request);
+  if (!request) return null;
+
+  function resolveRequest(isConfirmed) {
+    useConfirmationStore.setState({ request: null });
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={request.title}
+      onRequestClose={() => resolveRequest(false)}
+    >
+      <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
+        <View style={styles.dialog}>
+          <Typography role="heading" preset="heading">
+            {request.title}
+          </Typography>
+          <Typography color={colors.textSecondary} style={styles.message}>
+            {request.message}
+          </Typography>
+          <Button
+            label={request.confirmLabel}
+            variant={request.isDestructive ? 'danger' : 'primary'}
+            onPress={() => resolveRequest(true)}
+          />
+          <Button
+            label={request.cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={() => resolveRequest(false)}
+          />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: applyOpacity(colors.backdrop, 0.7) },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  dialog: {
+    ...containerPresets.card,
+    gap: 10,
+    padding: spacing.gutter,
+    borderRadius: radius.sheet,
+  },
+  message: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, containerPresets, radius, sizes, spacing } from '@/shared/theme';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+const SEGMENT_INSET = 3;
+
+/** `options` is an array of `{ value, label }`. `label` names the group for screen readers. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Typography
+                preset="control"
+                color={isSelected ? colors.textPrimary : colors.textSecondary}
+                isCentered
+              >
+                {option.label}
+              </Typography>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { ...containerPresets.control, flexDirection: 'row' },
+  touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  segment: {
+    ...containerPresets.centered,
+    flexGrow: 1,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control - SEGMENT_INSET,
+  },
+  selected: { backgroundColor: colors.selectedControl },
+});

@@ -1,0 +1,78 @@
+import { createContext, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, containerPresets, spacing, textPresets } from '@/shared/theme';
+import { Typography } from './Typography';
+
+/** A Sheet provides its own `Input`, which keeps the sheet above the keyboard. */
+export const TextInputContext = createContext({ Input: TextInput });
+
+/**
+ * A labelled input with its `error` below it. `lengthLimit` shows a counter and never truncates
+ * pasted text, so the form must refuse a longer value.
+ */
+export function TextField({ label, value, error, hint, suffix, lengthLimit, ...inputProps }) {
+  const { t } = useTranslation();
+  const { Input } = use(TextInputContext);
+  const excessLength = value.length - (lengthLimit ?? Infinity);
+  const errorText = excessLength > 0 ? t('common.tooLong', { count: excessLength }) : error;
+
+  return (
+    <View style={styles.field}>
+      <View style={containerPresets.row}>
+        <Typography preset="label" style={containerPresets.fill}>
+          {label}
+        </Typography>
+        {lengthLimit && (
+          <Typography preset="caption">
+            {t('common.lengthCounter', { length: value.length, limit: lengthLimit })}
+          </Typography>
+        )}
+      </View>
+      <View style={[styles.frame, errorText && styles.invalidFrame]}>
+        <Input
+          aria-label={label}
+          value={value}
+          keyboardAppearance="dark"
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSubtle}
+          selectionColor={colors.accent}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          {...inputProps}
+        />
+        {suffix && (
+          <Typography preset="secondary" style={styles.suffix}>
+            {suffix}
+          </Typography>
+        )}
+      </View>
+      {errorText ? (
+        <Typography role="alert" preset="secondary" color={colors.danger}>
+          {errorText}
+        </Typography>
+      ) : (
+        hint && <Typography preset="caption">{hint}</Typography>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm, marginTop: spacing.sm },
+  frame: {
+    ...containerPresets.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.raised,
+  },
+  invalidFrame: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 14,
+    fontSize: textPresets.body.fontSize,
+    color: colors.textPrimary,
+  },
+  multilineInput: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+  suffix: { paddingRight: 14 },
+});

@@ -1,0 +1,28 @@
+import { colors } from './tokens';
+
+function createPreset(fontSize, lineHeight, fontWeight, overrides) {
+  return { fontSize, lineHeight, fontWeight, color: colors.textPrimary, ...overrides };
+}
+
+const tabularFigures = { fontVariant: ['tabular-nums'] };
+
+export const textPresets = {
+  clock: createPreset(88, 100, '700', { letterSpacing: -3, ...tabularFigures }),
+  display: createPreset(48, 56, '800', { letterSpacing: -1.6 }),
+  title: createPreset(36, 42, '800', { letterSpacing: -1.2 }),
+  statement: createPreset(28, 34, '800', { letterSpacing: -0.8 }),
+  figure: createPreset(28, 34, '700', { letterSpacing: -0.5, ...tabularFigures }),
+  heading: createPreset(22, 28, '700', { letterSpacing: -0.4 }),
+  subheading: createPreset(17, 22, '700', { letterSpacing: -0.2 }),
+  lead: createPreset(18, 26, '400', { color: colors.textSecondary }),
+  body: createPreset(16, 22, '400'),
+  secondary: createPreset(14, 20, '400', { color: colors.textSecondary }),
+  control: createPreset(14, 18, '600'),
+  caption: createPreset(12, 17, '400', { color: colors.textSubtle }),
+  badge: createPreset(12, 16, '600'),
+  label: createPreset(11, 15, '700', {
+    color: colors.textSubtle,
+    letterSpacing: 1.2,
+    textTransform: 'uppercase',
+  }),
+};
