@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { Screen, TitleBar } from '@/shared/components';
+
+export function CalendarScreen() {
+  const { t } = useTranslation();
+  return <Screen hasTabBar header={<TitleBar title={t('common.tabs.Calendar')} />} />;
+}

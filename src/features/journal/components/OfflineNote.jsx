@@ -1,0 +1,23 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge } from '@/shared/components';
+import { useIsOnline } from '@/shared/hooks/useIsOnline';
+import { colors, spacing } from '@/shared/theme';
+
+export function OfflineNote() {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+  return (
+    <Badge
+      icon={WifiOff}
+      color={colors.sleep}
+      label={t('journal.status.offline')}
+      style={styles.note}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { alignSelf: 'center', marginHorizontal: spacing.gutter, marginTop: spacing.xs },
+});

@@ -1,0 +1,19 @@
+/**
+ * Returns the rows of the thread for `entries` in ascending order: a heading before each date, and
+ * the disclaimer after each date's first coaching reply.
+ */
+export function buildThreadRows(entries) {
+  const disclaimerDates = new Set();
+
+  return entries.flatMap((entry, index) => {
+    const rows = [{ type: `${entry.author}-${entry.kind}`, key: entry.id, entry }];
+    if (entry.localDate !== entries[index - 1]?.localDate) {
+      rows.unshift({ type: 'date', key: `date-${entry.id}`, date: entry.localDate });
+    }
+    if (entry.author === 'coach' && !entry.isCrisis && !disclaimerDates.has(entry.localDate)) {
+      disclaimerDates.add(entry.localDate);
+      rows.push({ type: 'disclaimer', key: `disclaimer-${entry.localDate}` });
+    }
+    return rows;
+  });
+}

@@ -1,0 +1,9 @@
+import { CrisisHelpScreen } from './CrisisHelpScreen';
+
+export const safetyScreens = [
+  {
+    name: 'CrisisHelp',
+    component: CrisisHelpScreen,
+    accessStates: ['onboarding', 'locked', 'unlocked'],
+  },
+];

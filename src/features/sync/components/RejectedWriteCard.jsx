@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Card, confirmDiscard, Typography } from '@/shared/components';
+import { useStorageGuard } from '@/shared/hooks/useStorageGuard';
+import { colors, containerPresets } from '@/shared/theme';
+import { getErrorText } from '@/shared/utils/getErrorText';
+import { useSession } from '@/storage/SessionContext';
+
+export function RejectedWriteCard({ write }) {
+  const { t } = useTranslation();
+  const { writeQueue } = useSession();
+  const guardStorage = useStorageGuard();
+
+  async function discardWrite() {
+    if (await confirmDiscard()) await guardStorage(writeQueue.discardWrite(write));
+  }
+
+  return (
+    <Card>
+      <Typography selectable>{write.summary}</Typography>
+      <Typography preset="secondary" color={colors.warning}>
+        {getErrorText(write.rejectionCode)}
+      </Typography>
+      <View style={containerPresets.row}>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('sync.discard')}
+          onPress={discardWrite}
+          style={containerPresets.fill}
+        />
+        {write.rejectionCode !== 'corrupt_write' && (
+          <Button
+            isCompact
+            label={t('common.retry')}
+            onPress={() => guardStorage(writeQueue.retryWrite(write))}
+            style={containerPresets.fill}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
