@@ -1,0 +1,10 @@
+const { expo } = require('../app.json');
+
+module.exports = {
+  name: expo.name,
+  slug: expo.slug,
+  orientation: expo.orientation,
+  userInterfaceStyle: expo.userInterfaceStyle,
+  backgroundColor: expo.backgroundColor,
+  platforms: [...expo.platforms, 'web'],
+};

@@ -1,0 +1,15 @@
+async function rejectRequest() {
+  throw new Error('Simulated language model failure');
+}
+
+/** Returns a LanguageModel whose every call fails. */
+export function createFailingModel() {
+  return {
+    async *streamReply() {
+      yield await rejectRequest();
+    },
+    assessRisk: rejectRequest,
+    analyzeEntry: rejectRequest,
+    transcribeAudio: rejectRequest,
+  };
+}

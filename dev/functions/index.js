@@ -1,0 +1,35 @@
+import './setEmulatorEnvironment.js';
+import { onRequest } from 'firebase-functions/https';
+import {
+  createLanguageModel,
+  readModelConfig,
+} from '@morrow/functions/adapters/languageModel/languageModel';
+import { REGION } from '@morrow/functions/config';
+import { createFirebaseDependencies, createFunctions } from '@morrow/functions/createFunctions';
+import { DEV_COMMANDS } from './devCommands.js';
+import { createFakeAdapters } from './fakes/createFakeAdapters.js';
+import { createFailingModel } from './fakes/failingModel.js';
+import { createScriptedModel } from './fakes/scriptedModel.js';
+
+function createAdapters() {
+  const languageModel = process.env.MODEL_BASE_URL
+    ? createLanguageModel(readModelConfig())
+    : createScriptedModel({ chunkDelayMs: 45 });
+  return { ...createFakeAdapters(), languageModel };
+}
+
+export const { api, jobs } = createFunctions({ createAdapters });
+
+/** The dev menu's model failure switch sends one device's requests here. */
+export const { api: apiWithFailingModel } = createFunctions({
+  createAdapters: () => ({ ...createAdapters(), languageModel: createFailingModel() }),
+});
+
+export const devCommands = onRequest(
+  { region: REGION, timeoutSeconds: 300 },
+  async (request, response) => {
+    const { command, ...input } = request.body;
+    const dependencies = { ...createFirebaseDependencies(), ...createFakeAdapters() };
+    response.json((await DEV_COMMANDS[command](dependencies, input)) ?? {});
+  },
+);

@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import { App } from '@/App';
+import { createEmulatorClients } from './createEmulatorClients';
+import { getEmulatorHost } from './emulatorHost';
+import { createFakeServices } from './fakes/createFakeServices';
+import { AccountPicker } from './menu/AccountPicker';
+import { DevMenu } from './menu/DevMenu';
+import { preparePreview } from './preview/preparePreview';
+
+const isPreview = Platform.OS === 'web';
+
+const services = {
+  ...createFakeServices(),
+  firebase: createEmulatorClients({
+    host: getEmulatorHost(),
+    persistence: isPreview ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),
+  }),
+};
+
+if (isPreview) preparePreview();
+globalThis.fetch = services.network.wrapFetch(globalThis.fetch);
+// Lets the debugger console and the preview tests control the fakes.
+globalThis.devServices = services;
+
+registerRootComponent(() => (
+  <App services={services}>
+    <AccountPicker />
+    <DevMenu />
+  </App>
+));

@@ -1,0 +1,3 @@
+export function DeviceSection() {
+  return null;
+}
