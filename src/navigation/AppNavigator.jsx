@@ -1,5 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+import { AppLockGate } from '@/features/applock/components/AppLockGate';
 import { colors } from '@/shared/theme';
 import { useSession } from '@/storage/SessionContext';
 import { ScreenStack } from './ScreenStack';
@@ -18,11 +20,22 @@ const NAVIGATION_THEME = {
 
 export function AppNavigator() {
   const session = useSession();
+  const [isAlarmRinging, setIsAlarmRinging] = useState(false);
+
   return (
-    <NavigationContainer theme={NAVIGATION_THEME}>
-      <BottomSheetModalProvider>
-        {session ? <SignedInApp /> : <ScreenStack accessState="signedOut" />}
-      </BottomSheetModalProvider>
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      onStateChange={(state) => setIsAlarmRinging(state?.routes.at(-1).name === 'AlarmRinging')}
+    >
+      {session ? (
+        <AppLockGate isBypassed={isAlarmRinging}>
+          <BottomSheetModalProvider>
+            <SignedInApp />
+          </BottomSheetModalProvider>
+        </AppLockGate>
+      ) : (
+        <ScreenStack accessState="signedOut" />
+      )}
     </NavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { applyOpacity, colors, containerPresets, radius, spacing } from '@/shared/theme';
@@ -7,13 +8,22 @@ import { Typography } from './Typography';
 
 const useConfirmationStore = create(() => ({ request: null }));
 
+function resolveRequest(isConfirmed) {
+  useConfirmationStore.getState().request?.resolve(isConfirmed);
+  useConfirmationStore.setState({ request: null });
+}
+
+export function cancelConfirmation() {
+  resolveRequest(false);
+}
+
 /**
  * Shows a dialog, and resolves to whether the user confirmed.
  *
  * @param {{ title: string, message: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean }} options
  */
 export function requestConfirmation(options) {
-  useConfirmationStore.getState().request?.resolve(false);
+  cancelConfirmation();
   return new Promise((resolve) =>
     useConfirmationStore.setState({ request: { ...options, resolve } }),
   );
@@ -31,12 +41,8 @@ export function confirmDiscard() {
 
 export function ConfirmationHost() {
   const request = useConfirmationStore((state) => state.request);
+  useEffect(() => cancelConfirmation, []);
   if (!request) return null;
-
-  function resolveRequest(isConfirmed) {
-    useConfirmationStore.setState({ request: null });
-    request.resolve(isConfirmed);
-  }
 
   return (
     <Modal
@@ -44,7 +50,7 @@ export function ConfirmationHost() {
       statusBarTranslucent
       animationType="fade"
       aria-label={request.title}
-      onRequestClose={() => resolveRequest(false)}
+      onRequestClose={cancelConfirmation}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
         <View style={styles.dialog}>
@@ -62,7 +68,7 @@ export function ConfirmationHost() {
           <Button
             label={request.cancelLabel ?? t('common.cancel')}
             variant="secondary"
-            onPress={() => resolveRequest(false)}
+            onPress={cancelConfirmation}
           />
         </View>
       </ScrollView>
