@@ -1,3 +1,12 @@
+/** The fake SignInService bypasses the OAuth routes, so only revocation reaches this fake. */
 export function createFakeIdentityProviders() {
-  return {};
+  const revokedTokens = [];
+  return {
+    apple: {
+      revokedTokens,
+      async revokeToken(refreshToken) {
+        revokedTokens.push(refreshToken);
+      },
+    },
+  };
 }

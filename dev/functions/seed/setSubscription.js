@@ -1,17 +1,17 @@
 import { COLLECTIONS } from '@morrow/functions/domain/documents';
 import { runUserTransaction } from '@morrow/functions/store/userTransaction';
+import { buildSubscriptionPatch } from '@morrow/functions/subscription/buildSubscriptionPatch';
+import { buildPurchasesQuery } from '@morrow/functions/subscription/purchaseRecords';
+import { buildFakePurchase } from '../fakes/fakePurchaseVerifier.js';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-const REMAINING_DAYS = { none: -1, trial: 7, active: 365, expired: -1 };
-
-/** Writes the subscription fields for `state`, as a verified store notification would. */
+/** Writes the subscription fields for `state`, and removes the purchases that would override them. */
 export async function setSubscription({ firestore }, { uid, state }) {
-  const entitledUntilMs = Date.now() + REMAINING_DAYS[state] * MILLISECONDS_PER_DAY;
-  const patch = {
-    subscriptionState: state,
-    entitledUntilMs,
-    trialEndsAt: state === 'trial' ? new Date(entitledUntilMs).toISOString() : null,
-  };
+  const { docs } = await buildPurchasesQuery(firestore, uid).get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+
+  const purchases =
+    state === 'none' ? [] : [{ ...buildFakePurchase(state, Date.now()), store: 'apple' }];
+  const patch = { ...buildSubscriptionPatch(purchases, new Date()), subscriptionState: state };
   await runUserTransaction(firestore, uid, () => [
     { collection: COLLECTIONS.users, id: uid, patch },
   ]);

@@ -1,16 +1,19 @@
-import { COLLECTIONS } from '../domain/documents.js';
-import { runUserTransaction } from '../store/userTransaction.js';
+import { syncPurchase } from './syncPurchase.js';
+import { ApiError, HTTP_STATUS } from '../domain/ApiError.js';
 
-/** Verifies the store's proof of purchase in `body`, and writes the user's subscription fields. */
-export async function verifyPurchase({ firestore, purchaseVerifier }, { uid, body }) {
-  const { isTrial, expiresAtMs } = await purchaseVerifier.verifyProof(body);
-  const patch = {
-    subscriptionState: isTrial ? 'trial' : 'active',
-    entitledUntilMs: expiresAtMs,
-    trialEndsAt: isTrial ? new Date(expiresAtMs).toISOString() : undefined,
-  };
-  const changes = await runUserTransaction(firestore, uid, () => [
-    { collection: COLLECTIONS.users, id: uid, patch },
-  ]);
-  return { changes };
+/** Verifies a device's proof of purchase, and binds the purchase to the caller if it has no owner. */
+export async function verifyPurchase(dependencies, { uid, body: { store, token }, now }) {
+  const purchaseId = await dependencies.purchaseVerifier[store].verifyProof(token);
+  const ownerChange =
+    purchaseId && (await syncPurchase(dependencies, { store, purchaseId, claimantUid: uid, now }));
+
+  if (!ownerChange) {
+    const message = `token is not a purchase of this app in store "${store}"`;
+    throw new ApiError(HTTP_STATUS.badRequest, 'invalid_purchase', message);
+  }
+  if (ownerChange.id !== uid) {
+    const message = 'The purchase is bound to another account';
+    throw new ApiError(HTTP_STATUS.conflict, 'purchase_in_use', message);
+  }
+  return { changes: [ownerChange] };
 }
