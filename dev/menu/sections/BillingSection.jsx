@@ -19,7 +19,18 @@ export function BillingSection() {
         title="Next purchase"
         store={billing.store}
         field="outcome"
-        options={{ Succeeds: 'success', Cancelled: 'cancellation', Fails: 'failure' }}
+        options={{
+          Paid: 'success',
+          Cancelled: 'cancellation',
+          Pending: 'pending',
+          Fails: 'failure',
+        }}
+      />
+      <StateControl
+        title="Store"
+        store={billing.store}
+        field="isAvailable"
+        options={{ Available: true, Unavailable: false }}
       />
     </>
   );

@@ -21,7 +21,7 @@ const RENEWAL_ROWS = [
   { textKey: 'benefits.alarm', icon: AlarmClock, color: colors.sleep },
 ];
 
-export function PaywallPitch({ hasTrial }) {
+export function PaywallPitch({ hasTrial, notice }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'subscription.paywall' });
 
   return (
@@ -29,6 +29,7 @@ export function PaywallPitch({ hasTrial }) {
       <Typography role="heading" preset="title" isCentered style={styles.title}>
         {t(hasTrial ? 'trialTitle' : 'renewTitle')}
       </Typography>
+      {notice}
       {(hasTrial ? TRIAL_ROWS : RENEWAL_ROWS).map(({ textKey, icon, color }) => (
         <ListRow
           key={textKey}

@@ -1,116 +1,79 @@
-import { useQuery } from '@tanstack/react-query';
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LegalLinks } from '@/features/legal/components/LegalLinks';
-import { useServices } from '@/services/ServicesContext';
-import {
-  Button,
-  IconButton,
-  NavigationBar,
-  Notice,
-  Screen,
-  Skeleton,
-  Sunrise,
-} from '@/shared/components';
-import { getErrorText } from '@/shared/utils/getErrorText';
+import { Button, Notice, Skeleton, Typography } from '@/shared/components';
+import { LockReasonNotice } from '../components/LockReasonNotice';
+import { PaywallFrame } from '../components/PaywallFrame';
 import { PaywallPitch } from '../components/PaywallPitch';
 import { PlanPicker } from '../components/PlanPicker';
+import { PurchaseNotice } from '../components/PurchaseNotice';
+import { usePlans } from '../hooks/usePlans';
 import { usePurchase } from '../hooks/usePurchase';
+import { useSubscriptionCheck } from '../hooks/useSubscriptionCheck';
 import { formatPlanPrice } from '../utils/plans';
 
-export function PaywallScreen({ navigation }) {
+export function PaywallScreen() {
   const { t } = useTranslation();
-  const { billing } = useServices();
-  const insets = useSafeAreaInsets();
-  const pictureHeight = useWindowDimensions().height > 700 ? 156 : 76;
+  const check = useSubscriptionCheck();
+  const { plansQuery, plans, selectedPlan, selectPlan } = usePlans();
   const { purchase, restore } = usePurchase();
-  const plansQuery = useQuery({
-    queryKey: ['plans'],
-    queryFn: billing.getPlans,
-    networkMode: 'always',
-    staleTime: 0,
-  });
-  const [selectedPlanId, setSelectedPlanId] = useState();
 
-  const plans = plansQuery.data ?? [];
-  const plan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
-  const hasTrial = plan?.isTrialEligible ?? false;
+  // No plan is offered until the server has checked for a payment that it has not been told of.
+  const isChecking = check.isFetching && !check.isFetchedAfterMount;
+  if (isChecking || plansQuery.isPending) {
+    return (
+      <PaywallFrame>
+        <Typography preset="lead" isCentered>
+          {t('subscription.paywall.checking')}
+        </Typography>
+        <Skeleton heights={[210, 76, 76]} />
+      </PaywallFrame>
+    );
+  }
+
+  const hasTrial = selectedPlan?.isTrialEligible ?? false;
   const isBusy = purchase.isPending || restore.isPending;
-  const latestAction = purchase.submittedAt > restore.submittedAt ? purchase : restore;
+  const terms =
+    selectedPlan &&
+    t(`subscription.paywall.${hasTrial ? 'trialTerms' : 'terms'}`, {
+      price: formatPlanPrice(selectedPlan),
+    });
 
-  const header = (
-    <View style={{ height: pictureHeight }}>
-      <NavigationBar
-        leading={
-          <IconButton
-            icon={X}
-            label={t('common.close')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        }
-        trailing={
-          <Button
-            isCompact
-            variant="plain"
-            label={t('subscription.paywall.restore')}
-            isDisabled={isBusy}
-            isLoading={restore.isPending}
-            onPress={restore.mutate}
-          />
-        }
-      />
-    </View>
+  const restoreButton = (
+    <Button
+      isCompact
+      variant="plain"
+      label={t('subscription.paywall.restore')}
+      isDisabled={isBusy}
+      isLoading={restore.isPending}
+      onPress={() => restore.mutate()}
+    />
   );
   const footer = (
     <>
-      {latestAction.isError && (
-        <Notice message={getErrorText(latestAction.error.code, 'subscription')} />
-      )}
-      {latestAction === restore && restore.isSuccess && (
-        <Notice message={t('subscription.paywall.nothingToRestore')} />
-      )}
+      <PurchaseNotice mutation={purchase.submittedAt > restore.submittedAt ? purchase : restore} />
       <Button
         variant="sunrise"
         label={t(`subscription.paywall.${hasTrial ? 'startTrial' : 'subscribe'}`)}
-        isDisabled={!plan || isBusy}
+        isDisabled={!selectedPlan || isBusy}
         isLoading={purchase.isPending}
-        onPress={() => purchase.mutate(plan.id)}
+        onPress={() => purchase.mutate(selectedPlan.id)}
       />
-      <LegalLinks
-        note={
-          plan &&
-          t(`subscription.paywall.${hasTrial ? 'trialTerms' : 'terms'}`, {
-            price: formatPlanPrice(plan),
-          })
-        }
-      />
+      <LegalLinks note={terms} />
     </>
   );
 
   return (
-    <Screen
-      header={header}
-      footer={footer}
-      backdrop={
-        <Sunrise horizonY={insets.top + pictureHeight * 0.76} sunRadius={pictureHeight * 0.31} />
-      }
-    >
-      {plansQuery.isPending ? (
-        <Skeleton heights={[210, 76, 76]} />
+    <PaywallFrame action={restoreButton} footer={footer}>
+      <PaywallPitch hasTrial={hasTrial} notice={<LockReasonNotice check={check} />} />
+      {selectedPlan ? (
+        <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={selectPlan} />
       ) : (
-        <PaywallPitch hasTrial={hasTrial} />
-      )}
-      {plan && <PlanPicker plans={plans} selectedPlan={plan} onSelect={setSelectedPlanId} />}
-      {plansQuery.isError && (
         <Notice
           message={t('subscription.paywall.plansFailed')}
           actionLabel={t('common.retry')}
-          onAction={plansQuery.refetch}
+          onAction={() => plansQuery.refetch()}
         />
       )}
-    </Screen>
+    </PaywallFrame>
   );
 }
