@@ -1,1 +1,42 @@
-export async function seedGoals() {}
+import { COLLECTIONS } from '@morrow/functions/domain/documents';
+import { buildCompletionChange } from '@morrow/functions/domain/goalCompletions';
+import { getInstant } from '@morrow/functions/domain/timeZones';
+import { runUserTransaction } from '@morrow/functions/store/userTransaction';
+
+const GOALS = {
+  steps: { title: 'Walk 8,000 steps', type: 'steps', target: 8000 },
+  sleep: { title: 'Sleep 7 hours', type: 'sleep', target: 420 },
+  strength: {
+    title: 'Strength training',
+    type: 'manual',
+    target: 1,
+    frequency: 'weekly',
+    weeklyCount: 3,
+  },
+  weight: { title: 'Reach 72 kg', type: 'weight', target: 72, direction: 'atMost' },
+};
+
+/** Writes the goals and their manual completions. `seedHealth` derives the other completions. */
+export async function seedGoals({ firestore }, { uid, days, timeZone }) {
+  const startDate = days[0].date;
+  const goalChanges = Object.entries(GOALS).map(([id, fields], index) => ({
+    collection: COLLECTIONS.goals,
+    id,
+    patch: {
+      direction: 'atLeast',
+      frequency: 'daily',
+      archived: false,
+      createdAt: getInstant(startDate, `00:0${index}`, timeZone).toISOString(),
+      startDate,
+      ...fields,
+    },
+  }));
+  const metByDate = Object.fromEntries(
+    days.filter((day) => day.didExercise).map(({ date }) => [date, true]),
+  );
+
+  await runUserTransaction(firestore, uid, () => [
+    ...goalChanges,
+    buildCompletionChange('strength', metByDate),
+  ]);
+}
