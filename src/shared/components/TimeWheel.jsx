@@ -1,0 +1,78 @@
+import moment from 'moment';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, colors, containerPresets, radius } from '@/shared/theme';
+import { uses24HourClock } from '@/shared/utils/device';
+import { Typography } from './Typography';
+import { WHEEL_ITEM_HEIGHT, WheelColumn } from './WheelColumn';
+
+const HOURS_PER_PERIOD = 12;
+
+function padNumber(number) {
+  return String(number).padStart(2, '0');
+}
+
+function createItems(length, formatValue) {
+  return Array.from({ length }, (_, value) => ({ value, label: formatValue(value) }));
+}
+
+const DAY_HOURS = createItems(24, padNumber);
+const PERIOD_HOURS = createItems(HOURS_PER_PERIOD, (hour) => String(hour || HOURS_PER_PERIOD));
+const MINUTES = createItems(60, padNumber);
+const PERIODS = createItems(2, (period) => moment.localeData().meridiem(period * HOURS_PER_PERIOD));
+
+/** Picks an `HH:mm` time in the device's clock format. `label` names it for screen readers. */
+export function TimeWheel({ value, label, onChange }) {
+  const { t } = useTranslation();
+  const [hour, minute] = value.split(':').map(Number);
+  const hourItems = uses24HourClock() ? DAY_HOURS : PERIOD_HOURS;
+  const hourIndex = hour % hourItems.length;
+
+  function changeTime(newHour, newMinute) {
+    onChange(`${padNumber(newHour)}:${padNumber(newMinute)}`);
+  }
+
+  return (
+    <View style={styles.wheel}>
+      <View style={styles.selection} />
+      <View style={styles.columns}>
+        <WheelColumn
+          label={t('alarm.wheel.hour', { label })}
+          items={hourItems}
+          index={hourIndex}
+          onChange={(index) => changeTime(hour - hourIndex + index, minute)}
+        />
+        <Typography aria-hidden preset="display" allowFontScaling={false}>
+          :
+        </Typography>
+        <WheelColumn
+          label={t('alarm.wheel.minute', { label })}
+          items={MINUTES}
+          index={minute}
+          onChange={(index) => changeTime(hour, index)}
+        />
+        {hourItems === PERIOD_HOURS && (
+          <WheelColumn
+            label={t('alarm.wheel.period', { label })}
+            preset="figure"
+            items={PERIODS}
+            index={Math.floor(hour / HOURS_PER_PERIOD)}
+            onChange={(index) => changeTime(index * HOURS_PER_PERIOD + hourIndex, minute)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: containerPresets.centered,
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  selection: {
+    position: 'absolute',
+    width: '100%',
+    height: WHEEL_ITEM_HEIGHT,
+    borderRadius: radius.control,
+    backgroundColor: applyOpacity(colors.textPrimary, 0.05),
+  },
+});
