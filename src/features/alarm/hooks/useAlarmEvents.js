@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useServices } from '@/services/ServicesContext';
+import { useOccurrenceActions } from './useOccurrenceActions';
+
+/**
+ * Records what happens on the watch and on the system's alarm screen, also while the app was
+ * closed. Returns whether the system's stored dismissals have been read.
+ */
+export function useAlarmEvents() {
+  const { push, watch, crashReporter } = useServices();
+  const { saveRecord, saveDismissal } = useOccurrenceActions();
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  const handleWatchEvent = useEffectEvent(({ occurrence, session }) =>
+    saveRecord(occurrence.id, { session, snoozedUntil: occurrence.snoozedUntil }),
+  );
+
+  const loadDismissals = useEffectEvent(() =>
+    push.systemAlarm
+      .listDismissals()
+      .then((dismissals) => Promise.all(dismissals.map(saveDismissal)))
+      .catch(crashReporter.reportError),
+  );
+
+  useEffect(() => watch.addEventListener((event) => handleWatchEvent(event)), [watch]);
+
+  useEffect(() => {
+    loadDismissals().then(() => setIsLoaded(true));
+    return push.systemAlarm.addDismissalListener(() => loadDismissals());
+  }, [push]);
+
+  return isLoaded;
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button, Screen, Sunrise, Typography } from '@/shared/components';
+import { useBackHandler } from '@/shared/hooks/useBackHandler';
+import { colors, sizes, spacing } from '@/shared/theme';
+import { formatDate, formatInstantTime } from '@/shared/utils/dateFormats';
+import { getDeviceDate } from '@/shared/utils/device';
+import { RingingEffects } from '../components/RingingEffects';
+import { useOccurrenceActions } from '../hooks/useOccurrenceActions';
+import { useOccurrences } from '../hooks/useOccurrences';
+import { SNOOZE_MIN } from '../utils/occurrences';
+
+export function AlarmRingingScreen() {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const { occurrence, phase, now } = useOccurrences();
+  const { stopOccurrence, snoozeOccurrence } = useOccurrenceActions();
+  const [clockTime, period] = formatInstantTime(now).split(' ');
+  const isRinging = phase === 'ringing';
+  const isSnoozed = phase === 'snoozed';
+
+  // Only Stop leaves this screen.
+  useBackHandler(() => {});
+
+  // While the screen closes, `occurrence` is already the next one, which a second tap must not stop.
+  const footer = (isRinging || isSnoozed) && (
+    <>
+      {isRinging && (
+        <Button
+          variant="secondary"
+          label={t('alarm.ringing.snooze', { count: SNOOZE_MIN })}
+          onPress={() => snoozeOccurrence(occurrence)}
+        />
+      )}
+      <Button
+        label={t('alarm.ringing.stop')}
+        haptic="success"
+        onPress={() => stopOccurrence(occurrence)}
+        style={styles.stopButton}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      backdrop={
+        <Sunrise horizonY={height * 0.615} sunRadius={Math.min(width * 0.28, height * 0.13)} />
+      }
+      footer={footer}
+    >
+      <View style={[styles.clock, { marginTop: height * 0.08 }]}>
+        <Typography preset="label" color={colors.textPrimary} isCentered>
+          {formatDate(getDeviceDate(now), 'weekdayDayMonth')}
+        </Typography>
+        <Typography role="heading" preset="clock" numberOfLines={1} adjustsFontSizeToFit>
+          {clockTime}
+          {period && <Typography preset="heading"> {period}</Typography>}
+        </Typography>
+        <Typography role="alert" preset="lead" color={colors.textPrimary} isCentered>
+          {isSnoozed
+            ? t('alarm.ringing.snoozedUntil', { time: formatInstantTime(occurrence.ringTime) })
+            : t('alarm.ringing.title')}
+        </Typography>
+      </View>
+      {isRinging && <RingingEffects />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  clock: { alignItems: 'center', gap: spacing.xs },
+  stopButton: { minHeight: sizes.button + spacing.lg },
+});
