@@ -1,7 +1,97 @@
+import List from 'lucide-react-native/icons/list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TitleBar } from '@/shared/components';
+import { DayCheckIns } from '@/features/checkin/components/DayCheckIns';
+import { DayTags } from '@/features/memory/components/DayTags';
+import {
+  Button,
+  IconButton,
+  Notice,
+  QueryBoundary,
+  Screen,
+  Skeleton,
+  TitleBar,
+} from '@/shared/components';
+import { getMonth } from '@morrow/functions/domain/dates';
+import { DayItems } from '../components/DayItems';
+import { ItemSheet } from '../components/ItemSheet';
+import { MonthGrid } from '../components/MonthGrid';
+import { NoItemsCard } from '../components/NoItemsCard';
+import { useCalendarItems } from '../hooks/useCalendarItems';
+import { useMonthChecks } from '../hooks/useMonthChecks';
+import { useSelectedDate } from '../hooks/useSelectedDate';
+import { listDayItems } from '../utils/listDayItems';
 
-export function CalendarScreen() {
+export function CalendarScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen hasTabBar header={<TitleBar title={t('common.tabs.Calendar')} />} />;
+  const { today, date, selectDate, selectMonth } = useSelectedDate();
+  const month = getMonth(date);
+  const { items, experiments, ...itemsQuery } = useCalendarItems();
+  const { checksByDate, ...checksQuery } = useMonthChecks(month);
+  const [selectedItemId, setSelectedItemId] = useState(null);
+  const selectedItem = items.find(({ id }) => id === selectedItemId);
+  const isFuture = date > today;
+
+  const addItem = () => navigation.navigate('ItemForm', { startDate: isFuture ? date : today });
+  const getCellProps = (cellDate) => ({
+    isMuted: cellDate > today,
+    doneItems: items.filter(({ id }) => checksByDate[cellDate]?.[id]?.done),
+  });
+
+  const header = (
+    <TitleBar title={t('common.tabs.Calendar')}>
+      <IconButton
+        icon={List}
+        label={t('calendar.allItems')}
+        onPress={() => navigation.navigate('ItemList')}
+      />
+      <IconButton icon={Plus} label={t('calendar.add')} onPress={addItem} />
+    </TitleBar>
+  );
+
+  return (
+    <Screen hasTabBar header={header}>
+      <MonthGrid
+        month={month}
+        selectedDate={date}
+        getCellProps={getCellProps}
+        onChangeMonth={selectMonth}
+        onSelectDate={selectDate}
+      />
+      {month !== getMonth(today) && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('calendar.backToToday')}
+          onPress={() => selectDate(today)}
+        />
+      )}
+      <QueryBoundary
+        query={checksQuery.status === 'loading' ? checksQuery : itemsQuery}
+        skeleton={<Skeleton heights={[140, 70]} />}
+      >
+        {checksQuery.status !== 'ready' && (
+          <Notice
+            message={t(`calendar.checksUnavailable.${checksQuery.status}`)}
+            actionLabel={t('common.retry')}
+            onAction={checksQuery.status === 'error' ? checksQuery.refetch : undefined}
+          />
+        )}
+        {items.length === 0 ? (
+          <NoItemsCard onAdd={addItem} />
+        ) : (
+          <DayItems
+            date={date}
+            dayItems={listDayItems({ items, experiments, checksByDate }, date)}
+            isFuture={isFuture}
+            onSelectItem={setSelectedItemId}
+          />
+        )}
+      </QueryBoundary>
+      {!isFuture && <DayCheckIns date={date} />}
+      {!isFuture && <DayTags date={date} />}
+      {selectedItem && <ItemSheet item={selectedItem} onClose={() => setSelectedItemId(null)} />}
+    </Screen>
+  );
 }

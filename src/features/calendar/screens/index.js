@@ -1,1 +1,7 @@
-export const calendarScreens = [];
+import { ItemFormScreen } from './ItemFormScreen';
+import { ItemListScreen } from './ItemListScreen';
+
+export const calendarScreens = [
+  { name: 'ItemForm', component: ItemFormScreen, accessStates: ['unlocked'] },
+  { name: 'ItemList', component: ItemListScreen, accessStates: ['unlocked'] },
+];

@@ -1,0 +1,75 @@
+import { isItemScheduled } from '@morrow/functions/domain/calendarItems';
+import { addDays, getWeekday, listDates, WEEKDAYS } from '@morrow/functions/domain/dates';
+import { EXPERIMENT_DAY_COUNT } from '@morrow/functions/domain/experiments';
+
+/**
+ * One notification for all the items that are due at the same time.
+ *
+ * @typedef {object} Reminder
+ * @property {import('@/services/push').LocalNotification['trigger']} trigger
+ * @property {import('@morrow/functions/domain/calendarItems').CalendarItem[]} items
+ * @property {string} date The date on which it fires next.
+ */
+
+/** Covers a whole experiment and each weekday after it. */
+export const LOOKAHEAD_DAY_COUNT = EXPERIMENT_DAY_COUNT + WEEKDAYS.length;
+
+function haveSameItems(occurrences) {
+  const itemKeys = occurrences.map(({ items }) => items.map(({ id }) => id).join());
+  return itemKeys.every((key) => key !== '' && key === itemKeys[0]);
+}
+
+/** Returns the first week of each item that starts too late for that week to end by `lastDate`. */
+function listLateStartDates(items, lastDate) {
+  const firstWeeks = items.flatMap(({ startDate }) => listDates(startDate, addDays(startDate, 6)));
+  return [...new Set(firstWeeks)].filter((date) => date > lastDate);
+}
+
+/** Each weekday gets either one repeating trigger or dated triggers, so nothing fires twice. */
+function computeRemindersAtTime({ time, items, experiments, firstDate }) {
+  const lastDate = addDays(firstDate, LOOKAHEAD_DAY_COUNT);
+  const getOccurrence = (date) => ({
+    date,
+    items: items.filter((item) => isItemScheduled(item, date, experiments)),
+  });
+  const occurrences = listDates(firstDate, lastDate).map(getOccurrence);
+  if (haveSameItems(occurrences)) return [{ ...occurrences[0], trigger: { type: 'daily', time } }];
+
+  const lateOccurrences = listLateStartDates(items, lastDate).map(getOccurrence);
+  return WEEKDAYS.flatMap((weekday) => {
+    const isOnWeekday = ({ date }) => getWeekday(date) === weekday;
+    const weekdayOccurrences = occurrences.filter(isOnWeekday);
+    if (haveSameItems(weekdayOccurrences)) {
+      return [{ ...weekdayOccurrences[0], trigger: { type: 'weekly', weekday, time } }];
+    }
+    return [...weekdayOccurrences, ...lateOccurrences.filter(isOnWeekday)]
+      .filter((occurrence) => occurrence.items.length > 0)
+      .map((occurrence) => ({
+        ...occurrence,
+        trigger: { type: 'date', date: occurrence.date, time },
+      }));
+  });
+}
+
+/**
+ * Returns the reminders that are due after `currentTime` on `today`, soonest first.
+ *
+ * @returns {Reminder[]}
+ */
+export function computeReminders({ items, experiments, today, currentTime }) {
+  const remindedItems = items.filter(
+    ({ reminder, time, endDate = today }) => reminder && time && endDate >= today,
+  );
+  const getSortKey = ({ date, trigger }) => date + trigger.time;
+
+  return [...new Set(remindedItems.map((item) => item.time))]
+    .flatMap((time) =>
+      computeRemindersAtTime({
+        time,
+        items: remindedItems.filter((item) => item.time === time),
+        experiments,
+        firstDate: time > currentTime ? today : addDays(today, 1),
+      }),
+    )
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
