@@ -7,7 +7,12 @@ import { useLocalValue } from '@/shared/hooks/useLocalValue';
 import { colors, containerPresets, sizes, spacing, textPresets } from '@/shared/theme';
 import { LOCAL_VALUES } from '@/storage/storageKeys';
 import { MAX_ENTRY_LENGTH } from '@morrow/functions/domain/entries';
+import { PhotoButton } from './PhotoButton';
+import { VoiceDraftChips } from './VoiceDraftChips';
+import { VoiceDraftSheet } from './VoiceDraftSheet';
+import { VoiceRecorder } from './VoiceRecorder';
 import { useSendEntry } from '../hooks/useSendEntry';
+import { useVoiceDrafts } from '../hooks/useVoiceDrafts';
 
 const COUNTER_THRESHOLD = MAX_ENTRY_LENGTH * 0.9;
 
@@ -29,6 +34,9 @@ export function Composer({ inputRef, onSend }) {
   const sendEntry = useSendEntry();
   const [draft, saveDraft] = useLocalValue(LOCAL_VALUES.composerDraft, '');
   const [isSending, setIsSending] = useState(false);
+  const voiceDrafts = useVoiceDrafts().drafts;
+  const [openDraftId, setOpenDraftId] = useState(null);
+  const openDraft = voiceDrafts.find(({ id }) => id === openDraftId);
   const text = draft.trim();
 
   async function sendDraft() {
@@ -42,36 +50,50 @@ export function Composer({ inputRef, onSend }) {
 
   return (
     <View style={styles.composer}>
+      <VoiceDraftChips drafts={voiceDrafts} onSelect={setOpenDraftId} />
       <LengthCounter length={text.length} />
       <View style={styles.controls}>
-        <TextInput
-          ref={inputRef}
-          multiline
-          aria-label={t('journal.composer.label')}
-          placeholder={t('journal.composer.placeholder')}
-          placeholderTextColor={colors.textSubtle}
-          selectionColor={colors.accent}
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
-          value={draft}
-          onChangeText={saveDraft}
-          style={styles.input}
-        />
-        <IconButton
-          icon={ArrowUp}
-          variant="filled"
-          label={t('journal.composer.send')}
-          isDisabled={isSending || text === '' || text.length > MAX_ENTRY_LENGTH}
-          onPress={sendDraft}
-        />
+        <VoiceRecorder isButtonVisible={text === ''} onFinish={setOpenDraftId}>
+          <PhotoButton onSend={onSend} />
+          <TextInput
+            ref={inputRef}
+            multiline
+            aria-label={t('journal.composer.label')}
+            placeholder={t('journal.composer.placeholder')}
+            placeholderTextColor={colors.textSubtle}
+            selectionColor={colors.accent}
+            keyboardAppearance="dark"
+            maxFontSizeMultiplier={2}
+            value={draft}
+            onChangeText={saveDraft}
+            style={styles.input}
+          />
+        </VoiceRecorder>
+        {text !== '' && (
+          <IconButton
+            icon={ArrowUp}
+            variant="filled"
+            label={t('journal.composer.send')}
+            isDisabled={isSending || text.length > MAX_ENTRY_LENGTH}
+            onPress={sendDraft}
+          />
+        )}
       </View>
+      {openDraft && (
+        <VoiceDraftSheet draft={openDraft} onSend={onSend} onClose={() => setOpenDraftId(null)} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  composer: { gap: spacing.xs, paddingVertical: spacing.sm },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+  },
   input: {
     ...containerPresets.control,
     ...textPresets.body,

@@ -1,16 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Notice, Skeleton, Typography } from '@/shared/components';
+import { Typography } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
 import { spacing } from '@/shared/theme';
 import { formatRelativeDate } from '@/shared/utils/dateFormats';
+import { EntryMenu } from './EntryMenu';
 import { EntryRow } from './EntryRow';
+import { ThreadEdge } from './ThreadEdge';
 import { buildThreadRows } from '../utils/buildThreadRows';
-
-// The list follows new content only while it is scrolled to within this fraction of its end.
-const SCROLL_ANCHORING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.15 };
 
 function DateHeading({ date }) {
   return (
@@ -29,59 +28,59 @@ function Disclaimer() {
   );
 }
 
-function OlderEntriesStatus({ status, onRetry }) {
-  const { t } = useTranslation();
-  switch (status) {
-    case 'loading':
-      return <Skeleton heights={[56]} />;
-    case 'offline':
-      return (
-        <Typography preset="caption" isCentered>
-          {t('journal.olderOffline')}
-        </Typography>
-      );
-    case 'error':
-      return (
-        <Notice
-          message={t('journal.loadOlderFailed')}
-          actionLabel={t('common.retry')}
-          onAction={onRetry}
-        />
-      );
-    default:
-      return null;
-  }
-}
+/** Lists the result of `useThread`. With `focusedEntryId`, it opens at that entry and marks it. */
+export function Thread({ thread, focusedEntryId, ...listProps }) {
+  const { entries, older, newer } = thread;
+  const [menuEntry, setMenuEntry] = useState(null);
+  const rows = useMemo(
+    () => buildThreadRows(entries, { hasOlderEntries: older.hasMore }),
+    [entries, older.hasMore],
+  );
+  const [focusedIndex] = useState(() => rows.findIndex((row) => row.key === focusedEntryId));
 
-function renderRow({ item: row }) {
-  if (row.type === 'date') return <DateHeading date={row.date} />;
-  if (row.type === 'disclaimer') return <Disclaimer />;
-  return <EntryRow entry={row.entry} />;
-}
-
-export function Thread({ thread, listRef }) {
-  const rows = useMemo(() => buildThreadRows(thread.entries), [thread.entries]);
+  const renderRow = useCallback(
+    ({ item: row }) => {
+      if (row.type === 'date') return <DateHeading date={row.date} />;
+      if (row.type === 'disclaimer') return <Disclaimer />;
+      const isFocused = row.key === focusedEntryId;
+      return <EntryRow entry={row.entry} isFocused={isFocused} onOpenMenu={setMenuEntry} />;
+    },
+    [focusedEntryId],
+  );
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      onStartReached={thread.loadOlderEntries}
-      onStartReachedThreshold={1}
-      ListHeaderComponent={<OlderEntriesStatus status={thread.status} onRetry={thread.refetch} />}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        initialScrollIndex={focusedIndex >= 0 ? focusedIndex : undefined}
+        onStartReached={older.loadMore}
+        onStartReachedThreshold={1}
+        onEndReached={newer.loadMore}
+        ListHeaderComponent={<ThreadEdge edge={older} />}
+        ListFooterComponent={<ThreadEdge edge={newer} />}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+      {menuEntry && (
+        <EntryMenu
+          entry={menuEntry}
+          hasReply={entries.some((entry) => entry.replyToId === menuEntry.id)}
+          onClose={() => setMenuEntry(null)}
+        />
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter },
-  dateHeading: { paddingTop: spacing.md, paddingBottom: spacing.md },
-  disclaimer: { paddingBottom: spacing.md },
+  dateHeading: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  disclaimer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -1,46 +1,29 @@
-import Settings from 'lucide-react-native/icons/settings';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { CoachStyleChip } from '@/features/coach/components/CoachStyleChip';
-import { IconButton, QueryBoundary, Screen, Skeleton, TitleBar } from '@/shared/components';
-import { containerPresets, spacing } from '@/shared/theme';
+import { View } from 'react-native';
+import { Screen } from '@/shared/components';
+import { containerPresets } from '@/shared/theme';
 import { Composer } from '../components/Composer';
 import { EmptyThread } from '../components/EmptyThread';
+import { JournalHeader } from '../components/JournalHeader';
+import { LatestThread } from '../components/LatestThread';
 import { OfflineNote } from '../components/OfflineNote';
-import { Thread } from '../components/Thread';
+import { ThreadBoundary } from '../components/ThreadBoundary';
 import { useThread } from '../hooks/useThread';
 
-export function JournalScreen({ navigation }) {
-  const { t } = useTranslation();
+export function JournalScreen() {
   const thread = useThread();
   const listRef = useRef(null);
   const inputRef = useRef(null);
 
-  const header = (
-    <>
-      <TitleBar title={t('journal.title')}>
-        <IconButton
-          icon={Settings}
-          label={t('journal.openSettings')}
-          onPress={() => navigation.navigate('Settings')}
-        />
-      </TitleBar>
-      <View style={[containerPresets.chipRow, styles.gutter]}>
-        <CoachStyleChip />
-      </View>
-    </>
-  );
-
   return (
-    <Screen hasTabBar isScrollable={false} header={header}>
+    <Screen hasTabBar isScrollable={false} header={<JournalHeader />}>
       <View style={containerPresets.fill}>
         {thread.entries.length > 0 ? (
-          <Thread thread={thread} listRef={listRef} />
+          <LatestThread thread={thread} listRef={listRef} />
         ) : (
-          <QueryBoundary query={thread} skeleton={<Skeleton style={styles.gutter} />}>
-            <EmptyThread onSelectStarter={() => inputRef.current.focus()} />
-          </QueryBoundary>
+          <ThreadBoundary query={thread}>
+            <EmptyThread onSelectStarter={() => inputRef.current?.focus()} />
+          </ThreadBoundary>
         )}
       </View>
       <OfflineNote />
@@ -48,7 +31,3 @@ export function JournalScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  gutter: { paddingHorizontal: spacing.gutter },
-});

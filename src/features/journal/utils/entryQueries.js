@@ -12,18 +12,20 @@ export const UNANSWERED_ENTRIES_QUERY = {
   where: [['status', '==', 'pending']],
 };
 
-/** Returns the queries for a thread that has been paged back past each `createdAt` in `cursors`. */
-export function buildThreadQueries(cursors) {
-  if (cursors.length === 0) return [RECENT_ENTRIES_QUERY];
+export function buildOlderPageQuery(cursor) {
+  return { ...RECENT_ENTRIES_QUERY, where: [['createdAt', '<', cursor]], isTransient: true };
+}
 
-  return [
-    RECENT_ENTRIES_QUERY,
-    // Holds the entries that new ones push out of the recent page, so that no gap opens.
-    { ...NEWEST_FIRST, where: [['createdAt', '>=', cursors[0]]], isTransient: true },
-    ...cursors.map((cursor) => ({
-      ...RECENT_ENTRIES_QUERY,
-      where: [['createdAt', '<', cursor]],
-      isTransient: true,
-    })),
-  ];
+/** Selects the entry created at `cursor` and every later one. */
+export function buildNewerEntriesQuery(cursor) {
+  return {
+    collection: COLLECTIONS.entries,
+    where: [['createdAt', '>=', cursor]],
+    orderBy: ['createdAt', 'asc'],
+    isTransient: true,
+  };
+}
+
+export function buildNewerPageQuery(cursor) {
+  return { ...buildNewerEntriesQuery(cursor), limit: PAGE_SIZE };
 }

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { AlarmChip } from '@/features/alarm/components/AlarmChip';
+import { CheckInBanner } from '@/features/checkin/components/CheckInBanner';
+import { CoachStyleChip } from '@/features/coach/components/CoachStyleChip';
+import { WeeklyCardNotice } from '@/features/insights/components/WeeklyCardNotice';
+import { IconButton, TitleBar } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+
+/** The title, with the chips and the check-in banner, which give their space to the keyboard. */
+export function JournalHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  return (
+    <>
+      <TitleBar title={t('journal.title')}>
+        <IconButton
+          icon={Search}
+          label={t('journal.search.open')}
+          onPress={() => navigation.navigate('JournalSearch')}
+        />
+        <IconButton
+          icon={Settings}
+          label={t('journal.openSettings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </TitleBar>
+      <View style={isKeyboardVisible && styles.hidden}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          <CoachStyleChip />
+          <AlarmChip />
+          <WeeklyCardNotice />
+        </ScrollView>
+        <View style={styles.banner}>
+          <CheckInBanner />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  banner: { paddingHorizontal: spacing.gutter },
+});
