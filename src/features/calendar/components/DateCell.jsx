@@ -43,7 +43,7 @@ export function DateCell({ date, doneItems = [], isSelected, isToday, isMuted, o
 }
 
 const styles = StyleSheet.create({
-  cell: { flex: 1, alignItems: 'center', gap: 3, height: sizes.touchTarget },
+  cell: { alignItems: 'center', gap: 3, height: sizes.touchTarget },
   disc: { ...containerPresets.centered, width: 32, height: 32, borderRadius: radius.full },
   today: { borderWidth: 1.5, borderColor: colors.textPrimary },
   selected: { backgroundColor: colors.textPrimary },

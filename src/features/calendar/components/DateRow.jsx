@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { Button, ListRow, Sheet } from '@/shared/components';
+import { MonthGrid } from '@/shared/components/MonthGrid';
 import { useToday } from '@/shared/hooks/useClock';
 import { formatRelativeDate } from '@/shared/utils/dateFormats';
 import { getMonth } from '@morrow/functions/domain/dates';
-import { MonthGrid } from './MonthGrid';
+import { DateCell } from './DateCell';
 
 /** A row that picks a date. With `emptyLabel`, `value` can be null and opens at `defaultDate`. */
 export function DateRow({ icon, label, emptyLabel, defaultDate, value, onChange }) {
@@ -36,9 +37,15 @@ export function DateRow({ icon, label, emptyLabel, defaultDate, value, onChange 
           <MonthGrid
             hasFixedHeight
             month={visibleMonth}
-            selectedDate={value}
+            renderDate={(date) => (
+              <DateCell
+                date={date}
+                isToday={date === today}
+                isSelected={date === value}
+                onPress={() => selectDate(date)}
+              />
+            )}
             onChangeMonth={setVisibleMonth}
-            onSelectDate={selectDate}
           />
         </Sheet>
       )}

@@ -1,6 +1,6 @@
+import { getMonthRange } from '@/shared/utils/monthDates';
 import { useDays } from '@/storage/useDocuments';
 import { COLLECTIONS } from '@morrow/functions/domain/documents';
-import { getMonthRange } from '../utils/monthDates';
 
 /** Returns the ItemChecks of `month` as `checksByDate[date][itemId]`. */
 export function useMonthChecks(month) {

@@ -13,10 +13,11 @@ import {
   Skeleton,
   TitleBar,
 } from '@/shared/components';
+import { MonthGrid } from '@/shared/components/MonthGrid';
 import { getMonth } from '@morrow/functions/domain/dates';
+import { DateCell } from '../components/DateCell';
 import { DayItems } from '../components/DayItems';
 import { ItemSheet } from '../components/ItemSheet';
-import { MonthGrid } from '../components/MonthGrid';
 import { NoItemsCard } from '../components/NoItemsCard';
 import { useCalendarItems } from '../hooks/useCalendarItems';
 import { useMonthChecks } from '../hooks/useMonthChecks';
@@ -34,10 +35,16 @@ export function CalendarScreen({ navigation }) {
   const isFuture = date > today;
 
   const addItem = () => navigation.navigate('ItemForm', { startDate: isFuture ? date : today });
-  const getCellProps = (cellDate) => ({
-    isMuted: cellDate > today,
-    doneItems: items.filter(({ id }) => checksByDate[cellDate]?.[id]?.done),
-  });
+  const renderDate = (cellDate) => (
+    <DateCell
+      date={cellDate}
+      doneItems={items.filter(({ id }) => checksByDate[cellDate]?.[id]?.done)}
+      isToday={cellDate === today}
+      isSelected={cellDate === date}
+      isMuted={cellDate > today}
+      onPress={() => selectDate(cellDate)}
+    />
+  );
 
   const header = (
     <TitleBar title={t('common.tabs.Calendar')}>
@@ -52,13 +59,7 @@ export function CalendarScreen({ navigation }) {
 
   return (
     <Screen hasTabBar header={header}>
-      <MonthGrid
-        month={month}
-        selectedDate={date}
-        getCellProps={getCellProps}
-        onChangeMonth={selectMonth}
-        onSelectDate={selectDate}
-      />
+      <MonthGrid month={month} renderDate={renderDate} onChangeMonth={selectMonth} />
       {month !== getMonth(today) && (
         <Button
           isCompact

@@ -3,52 +3,28 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { IconButton, Typography } from '@/shared/components';
-import { useToday } from '@/shared/hooks/useClock';
 import { containerPresets, sizes, spacing } from '@/shared/theme';
 import { formatDate, formatWeekday } from '@/shared/utils/dateFormats';
+import { listMonthWeeks } from '@/shared/utils/monthDates';
 import { addMonths, getMonth, WEEKDAYS } from '@morrow/functions/domain/dates';
-import { DateCell } from './DateCell';
-import { listMonthWeeks } from '../utils/monthDates';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
 
 const MIN_SWIPE_DISTANCE = 32;
 const MAX_WEEK_COUNT = 6;
 
 /**
- * A month of selectable dates. `getCellProps(date)` returns extra props for each DateCell.
+ * A month in weeks, with the cell that `renderDate(date)` returns for each of its dates.
  * `hasFixedHeight` keeps the arrows from moving when the grid is anchored at the bottom.
  */
-export function MonthGrid({
-  month,
-  selectedDate,
-  hasFixedHeight = false,
-  getCellProps,
-  onChangeMonth,
-  onSelectDate,
-}) {
+export function MonthGrid({ month, hasFixedHeight = false, renderDate, onChangeMonth }) {
   const { t } = useTranslation();
-  const today = useToday();
-  const title = formatDate(month, 'monthYear');
   const shiftMonth = (monthCount) => onChangeMonth(addMonths(month, monthCount));
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
     .failOffsetY([-spacing.lg, spacing.lg])
     .onStart(({ velocityX }) => shiftMonth(velocityX < 0 ? 1 : -1));
-
-  function renderDate(date) {
-    if (getMonth(date) !== month) return <View key={date} style={containerPresets.fill} />;
-    return (
-      <DateCell
-        key={date}
-        date={date}
-        isToday={date === today}
-        isSelected={date === selectedDate}
-        onPress={() => onSelectDate(date)}
-        {...getCellProps?.(date)}
-      />
-    );
-  }
 
   return (
     <GestureDetector gesture={swipeGesture}>
@@ -61,7 +37,7 @@ export function MonthGrid({
             onPress={() => shiftMonth(-1)}
           />
           <Typography role="heading" preset="subheading" isCentered style={containerPresets.fill}>
-            {title}
+            {formatDate(month, 'monthYear')}
           </Typography>
           <IconButton
             variant="plain"
@@ -77,10 +53,14 @@ export function MonthGrid({
             </Typography>
           ))}
         </View>
-        <View role="radiogroup" aria-label={title} style={hasFixedHeight && styles.fixedHeight}>
+        <View style={hasFixedHeight && styles.fixedHeight}>
           {listMonthWeeks(month).map((dates) => (
             <View key={dates[0]} style={styles.row}>
-              {dates.map(renderDate)}
+              {dates.map((date) => (
+                <View key={date} style={containerPresets.fill}>
+                  {getMonth(date) === month && renderDate(date)}
+                </View>
+              ))}
             </View>
           ))}
         </View>
