@@ -141,9 +141,9 @@ service cloud.firestore {
         allow read: if collection in ['alarms', 'calendarItems'] ? isOwner() : isEntitledOwner();
       }
 
+      // The deleteGoal route deletes a goal together with its completions.
       match /goals/{id} {
         allow create, update: if isEntitledOwner() && isValidGoal(request.resource.data);
-        allow delete: if isEntitledOwner();
       }
 
       match /calendarItems/{id} {

@@ -13,6 +13,7 @@ import { mediaRoutes } from './media/routes.js';
 import { memoryJobs } from './memory/jobs.js';
 import { memoryRoutes } from './memory/routes.js';
 import { oauthRoutes } from './oauth/routes.js';
+import { subscriptionJobs } from './subscription/jobs.js';
 import { subscriptionRoutes } from './subscription/routes.js';
 import { userRoutes } from './users/routes.js';
 
@@ -35,4 +36,4 @@ export const routes = [
 ];
 
 /** @type {import('./jobs/runJob.js').Job[]} */
-export const jobs = [...accountJobs, ...insightJobs, ...memoryJobs];
+export const jobs = [...accountJobs, ...insightJobs, ...memoryJobs, ...subscriptionJobs];

@@ -1,1 +1,6 @@
-export const accountJobs = [];
+import { purgeAccount, resumeDeletions } from './deleteAll.js';
+
+export const accountJobs = [
+  { name: 'purgeAccount', run: purgeAccount },
+  { name: 'resumeDeletions', schedule: '30 * * * *', run: resumeDeletions },
+];

@@ -26,6 +26,7 @@ export const COLLECTIONS = {
   dailyTags: 'dailyTags',
   healthSamples: 'healthSamples',
   memoryFacts: 'memoryFacts',
+  forgottenFacts: 'forgottenFacts',
   goals: 'goals',
   goalCompletions: 'goalCompletions',
   calendarItems: 'calendarItems',

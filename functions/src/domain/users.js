@@ -14,6 +14,10 @@
  * @property {'none' | 'trial' | 'active' | 'expired'} subscriptionState As last written.
  * @property {number} entitledUntilMs Epoch time at which paid access ends.
  * @property {string} [trialEndsAt]
+ * @property {string} [periodEndsAt] The end of the trial, paid or grace period.
+ * @property {'renewing' | 'cancelled' | 'paymentFailed'} [renewalState]
+ * @property {'apple' | 'google'} [subscriptionStore]
+ * @property {string} storeAccountToken Identifies the account to the stores.
  * @property {boolean} healthLinked
  * @property {string} [lastHealthSyncAt]
  * @property {string} [deletedAt] Set when deletion starts.

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { COLLECTIONS } from '../domain/documents.js';
 import { createAccountDeletedError } from '../store/userTransaction.js';
 
@@ -12,6 +13,7 @@ function buildNewUser({ uid, timezone, now }) {
     trainingConsent: false,
     subscriptionState: 'none',
     entitledUntilMs: 0,
+    storeAccountToken: randomUUID(),
     healthLinked: false,
     nextPatternRunAt: now.toISOString(),
     nextWeeklyInsightAt: now.toISOString(),
