@@ -1,3 +1,4 @@
+import { createFakeAlarmSound } from './fakeAlarmSound';
 import { createFakeAudio } from './fakeAudio';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeDeviceLock } from './fakeDeviceLock';
@@ -13,6 +14,7 @@ import { createFakeWatch } from './fakeWatch';
 /** Returns a fake for every service but `firebase`. A fake's zustand `store` controls its behavior. */
 export function createFakeServices() {
   return {
+    alarmSound: createFakeAlarmSound(),
     audio: createFakeAudio(),
     billing: createFakeBilling(),
     crashReporter: { reportError: (error) => console.warn('Crash report:', error) },

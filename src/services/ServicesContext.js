@@ -12,6 +12,7 @@ import { createContext, use } from 'react';
  * @property {import('./push').PushService} push
  * @property {import('./health').HealthService} health
  * @property {import('./watch').WatchService} watch
+ * @property {import('./alarmSound').AlarmSoundService} alarmSound
  * @property {import('./audio').AudioService} audio
  * @property {import('./photos').PhotoService} photos
  * @property {import('./mediaFiles').MediaFileService} mediaFiles

@@ -53,8 +53,11 @@ async function readEventStream(response, onChunk) {
   return finalEvent.result;
 }
 
-/** Returns the client for the `api` function. It acts only as `uid` and rejects with ApiError. */
-export function createApiClient({ firebase: { auth, apiUrl }, uid, onAccountDeleted }) {
+/**
+ * Returns the client for the `api` function. It acts only as `uid` and rejects with ApiError.
+ * `onRefusal` receives each error that the server responds with.
+ */
+export function createApiClient({ firebase: { auth, apiUrl }, uid, onRefusal }) {
   async function fetchWithToken(path, request, forceRefresh) {
     await auth.authStateReady();
     if (auth.currentUser?.uid !== uid) {
@@ -74,7 +77,7 @@ export function createApiClient({ firebase: { auth, apiUrl }, uid, onAccountDele
 
     const error = createApiError((await response.json()).error);
     if (error.code === 'unauthenticated') await signOut(auth);
-    if (error.code === 'account_deleted') await onAccountDeleted?.();
+    await onRefusal?.(error);
     throw error;
   }
 

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createApiClient } from '@/services/apiClient';
 import { createDocumentClient } from '@/services/documentClient';
+import { COLLECTIONS } from '@morrow/functions/domain/documents';
 import { loadLocalValues } from './localValues';
 import { loadQueryCache } from './queryCache';
 import { sendWrite } from './sendWrite';
@@ -12,8 +13,8 @@ import { loadWriteQueue } from './writeQueue';
 
 /** Loads everything that this device holds for `uid`. Reads the disk, never the network. */
 export async function openSession({ services, uid, onAccountDeleted }) {
-  const { firebase, crashReporter } = services;
-  const api = createApiClient({ firebase, uid, onAccountDeleted });
+  const { firebase, crashReporter, mediaFiles } = services;
+  const api = createApiClient({ firebase, uid, onRefusal: handleRefusal });
   const documentClient = createDocumentClient({ firebase, uid });
 
   const [localValues, cache] = await Promise.all([
@@ -27,8 +28,13 @@ export async function openSession({ services, uid, onAccountDeleted }) {
     storageArea: createStorageArea(uid, STORAGE_AREAS.writes),
     isOnline: () => onlineManager.isOnline(),
     sendWrite: async (write) =>
-      cache.commitChanges(await sendWrite({ api, documentClient }, write)),
+      cache.commitChanges(await sendWrite({ api, documentClient, mediaFiles, uid }, write)),
   });
+
+  async function handleRefusal({ code }) {
+    if (code === 'account_deleted') await onAccountDeleted();
+    if (code === 'subscription_required') cache.invalidateCollection(COLLECTIONS.users);
+  }
 
   const subscriptions = [onlineManager, focusManager].map((manager) =>
     manager.subscribe(writeQueue.flushWrites),
@@ -38,10 +44,18 @@ export async function openSession({ services, uid, onAccountDeleted }) {
   return {
     uid,
     api,
-    documentClient,
     localValues,
     cache,
     writeQueue,
+    async fetchDocuments(query) {
+      try {
+        return await documentClient.fetchDocuments(query);
+      } catch (error) {
+        // The response tells handleRefusal whether the account is deleted or the plan has ended.
+        if (error.code === 'permission-denied') await api.callRoute('checkAccess');
+        throw error;
+      }
+    },
     /** Calls a route now, outside the write queue, and applies the `changes` in its response. */
     async callRoute(name, body) {
       const result = await api.callRoute(name, body);

@@ -34,14 +34,14 @@ function combineResults(results) {
  * @returns {{ documents: object[], status: LoadStatus, refetch: () => Promise<unknown> }}
  */
 export function useDocumentQueries(documentQueries) {
-  const { documentClient, cache } = useSession();
+  const { fetchDocuments, cache } = useSession();
   const queriesJson = hashKey(documentQueries);
   const queries = useMemo(() => JSON.parse(queriesJson), [queriesJson]);
 
   const { status, pages } = useQueries({
     queries: queries.map((query) => ({
       queryKey: getQueryKey(query),
-      queryFn: async () => indexDocuments(await documentClient.fetchDocuments(query)),
+      queryFn: async () => indexDocuments(await fetchDocuments(query)),
       gcTime: query.isTransient ? TRANSIENT_GC_TIME_MS : Infinity,
     })),
     combine: combineResults,

@@ -7,6 +7,8 @@ import { HTTP_STATUS } from '@morrow/functions/domain/ApiError';
  *   `call`, they are sent to Firestore in one batch.
  * @property {{ name: string, body: object }} [call] The idempotent route that performs the write.
  * @property {string} summary The user's own content, shown if the server rejects the write.
+ * @property {string} [uploadPath] The mediaPath of a file to send with `call`.
+ * @property {string} [deletedPath] The mediaPath of a file to delete from the device after `call`.
  * @property {boolean} [isAllowedWhenLocked] The write needs no subscription.
  */
 

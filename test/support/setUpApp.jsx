@@ -73,3 +73,7 @@ export function setUpApp() {
 
   return app;
 }
+
+export async function openTab(name) {
+  fireEvent.press(await screen.findByLabelText(`${name} tab`));
+}

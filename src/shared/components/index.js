@@ -19,6 +19,7 @@ export { PageHeading } from './PageHeading';
 export { ProgressBar } from './ProgressBar';
 export { QueryBoundary } from './QueryBoundary';
 export { Screen } from './Screen';
+export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';

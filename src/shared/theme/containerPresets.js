@@ -1,6 +1,7 @@
 import { colors, radius, spacing } from './tokens';
 
 const bordered = { borderWidth: 1, borderColor: colors.border };
+const bubbleShape = { borderRadius: radius.bubble, paddingHorizontal: 14, paddingVertical: 10 };
 
 export const containerPresets = {
   card: { ...bordered, backgroundColor: colors.card, borderRadius: radius.card },
@@ -8,9 +9,14 @@ export const containerPresets = {
   bubble: {
     ...bordered,
     backgroundColor: colors.raised,
-    borderRadius: radius.bubble,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
+    ...bubbleShape,
+  },
+  userBubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '88%',
+    backgroundColor: colors.textPrimary,
+    ...bubbleShape,
+    borderTopRightRadius: radius.tail,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   wrappingRow: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.sm },

@@ -1,39 +1,55 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { useAuth } from '@/features/auth/hooks/useAuth';
 import { SubscriptionCard } from '@/features/subscription/components/SubscriptionCard';
 import {
-  Button,
   ListGroup,
-  ListRow,
   NavigationBar,
   PageHeading,
   Screen,
   Section,
   Typography,
 } from '@/shared/components';
+import { useIsEntitled } from '@/shared/hooks/useUser';
 import { colors } from '@/shared/theme';
+import { LockedFeatureSettings, UnlockedFeatureSettings } from '../components/FeatureSettings';
+import { NavigationRow } from '../components/NavigationRow';
+import { PrivacySettings } from '../components/PrivacySettings';
+import { SignOutButton } from '../components/SignOutButton';
+import { useAccountEmail } from '../hooks/useAccountEmail';
 
-export function SettingsScreen({ navigation }) {
+export function SettingsScreen() {
   const { t } = useTranslation();
-  const { signOut } = useAuth();
+  const email = useAccountEmail();
+  const isEntitled = useIsEntitled();
 
   return (
     <Screen header={<NavigationBar />}>
-      <PageHeading title={t('settings.title')} />
+      <PageHeading
+        title={t('settings.title')}
+        subtitle={email && t('settings.signedInAs', { email })}
+      />
       <SubscriptionCard />
-      <Section title={t('settings.support')}>
+      {isEntitled ? <UnlockedFeatureSettings /> : <LockedFeatureSettings />}
+      <PrivacySettings />
+      <Section title={t('settings.sections.support')}>
         <ListGroup>
-          <ListRow
+          <NavigationRow
             icon={LifeBuoy}
             color={colors.mood}
-            title={t('settings.crisisHelp.title')}
-            subtitle={t('settings.crisisHelp.subtitle')}
-            onPress={() => navigation.navigate('CrisisHelp')}
+            textKey="settings.crisisHelp"
+            screenName="CrisisHelp"
           />
+          <NavigationRow
+            icon={ShieldCheck}
+            textKey="legal.documents.Privacy"
+            screenName="Privacy"
+          />
+          <NavigationRow icon={FileText} textKey="legal.documents.Terms" screenName="Terms" />
         </ListGroup>
       </Section>
-      <Button variant="secondary" label={t('settings.signOut')} onPress={signOut} />
+      <SignOutButton />
       <Typography preset="caption" isCentered>
         {t('settings.disclaimer')}
       </Typography>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useServices } from '@/services/ServicesContext';
 import { Button, Card, confirmDiscard, Typography } from '@/shared/components';
 import { useStorageGuard } from '@/shared/hooks/useStorageGuard';
 import { colors, containerPresets } from '@/shared/theme';
@@ -8,11 +9,14 @@ import { useSession } from '@/storage/SessionContext';
 
 export function RejectedWriteCard({ write }) {
   const { t } = useTranslation();
-  const { writeQueue } = useSession();
+  const { uid, writeQueue } = useSession();
+  const { mediaFiles } = useServices();
   const guardStorage = useStorageGuard();
 
   async function discardWrite() {
-    if (await confirmDiscard()) await guardStorage(writeQueue.discardWrite(write));
+    const isDiscarded =
+      (await confirmDiscard()) && (await guardStorage(writeQueue.discardWrite(write)));
+    if (isDiscarded && write.uploadPath) await mediaFiles.deleteFile(uid, write.uploadPath);
   }
 
   return (
