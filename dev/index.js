@@ -3,6 +3,11 @@ import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { App } from '@/App';
+import { createAlarmSoundService } from '@/services/alarmSound';
+import { createAudioService } from '@/services/audio';
+import { createExportFileService } from '@/services/exportFiles';
+import { createMediaFileService } from '@/services/mediaFiles';
+import { createPhotoService } from '@/services/photos';
 import { createEmulatorClients } from './createEmulatorClients';
 import { getEmulatorHost } from './emulatorHost';
 import { createFakeServices } from './fakes/createFakeServices';
@@ -12,8 +17,20 @@ import { preparePreview } from './preview/preparePreview';
 
 const isPreview = Platform.OS === 'web';
 
+/** Returns the production services that work in Expo Go but not in a browser. */
+function createPhoneServices() {
+  return {
+    audio: createAudioService(),
+    exportFiles: createExportFileService(),
+    mediaFiles: createMediaFileService(),
+    photos: createPhotoService(),
+  };
+}
+
 const services = {
   ...createFakeServices(),
+  ...(isPreview ? {} : createPhoneServices()),
+  alarmSound: createAlarmSoundService(),
   firebase: createEmulatorClients({
     host: getEmulatorHost(),
     persistence: isPreview ? browserLocalPersistence : getReactNativePersistence(AsyncStorage),

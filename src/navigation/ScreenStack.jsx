@@ -2,9 +2,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { alarmScreens } from '@/features/alarm/screens';
 import { WelcomeScreen } from '@/features/auth/screens/WelcomeScreen';
 import { calendarScreens } from '@/features/calendar/screens';
+import { checkInScreens } from '@/features/checkin/screens';
 import { coachScreens } from '@/features/coach/screens';
 import { experimentScreens } from '@/features/experiments/screens';
 import { goalScreens } from '@/features/goals/screens';
+import { useHealthRationale } from '@/features/health/hooks/useHealthRationale';
 import { healthScreens } from '@/features/health/screens';
 import { insightScreens } from '@/features/insights/screens';
 import { journalScreens } from '@/features/journal/screens';
@@ -40,6 +42,7 @@ const SCREENS = [
   { name: 'Tabs', component: MainTabs, accessStates: ['unlocked'] },
   ...alarmScreens,
   ...calendarScreens,
+  ...checkInScreens,
   ...coachScreens,
   ...experimentScreens,
   ...goalScreens,
@@ -53,6 +56,8 @@ const SCREENS = [
 ];
 
 export function ScreenStack({ accessState }) {
+  useHealthRationale();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Group navigationKey={accessState}>

@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { AlarmEffects } from '@/features/alarm/components/AlarmEffects';
 import { useAuth } from '@/features/auth/hooks/useAuth';
+import { useHealthSync } from '@/features/health/hooks/useHealthSync';
 import { useCoachReplies } from '@/features/journal/hooks/useCoachReplies';
+import { NotificationEffects } from '@/features/notifications/components/NotificationEffects';
+import { useSubscriptionSync } from '@/features/subscription/hooks/useSubscriptionSync';
 import { RejectedWritesBanner } from '@/features/sync/components/RejectedWritesBanner';
 import { useResumeSync } from '@/features/sync/hooks/useResumeSync';
 import { useTimeZoneSync } from '@/features/sync/hooks/useTimeZoneSync';
@@ -12,6 +16,7 @@ import { ScreenStack } from './ScreenStack';
 function UnlockedEffects() {
   useResumeSync();
   useCoachReplies();
+  useHealthSync();
   return null;
 }
 
@@ -25,11 +30,14 @@ function useAccessState() {
 function UserApp() {
   const accessState = useAccessState();
   useTimeZoneSync();
+  useSubscriptionSync();
 
   return (
     <>
       <ScreenStack accessState={accessState} />
       <RejectedWritesBanner />
+      <AlarmEffects accessState={accessState} />
+      <NotificationEffects accessState={accessState} />
       {accessState === 'unlocked' && <UnlockedEffects />}
     </>
   );
