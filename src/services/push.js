@@ -93,7 +93,7 @@ export function createPushService() {
     addOpenListener(listener) {
       function reportResponse({ notification }) {
         Notifications.clearLastNotificationResponse();
-        const { kind } = notification.request.content.data;
+        const kind = notification.request.content.data?.kind;
         listener({ kind, deliveredAt: parseDeliveryTime(notification) });
       }
 
