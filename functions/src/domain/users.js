@@ -20,6 +20,9 @@
  * @property {string} storeAccountToken Identifies the account to the stores.
  * @property {boolean} healthLinked
  * @property {string} [lastHealthSyncAt]
+ * @property {string} nextPatternRunAt
+ * @property {string} nextWeeklyInsightAt
+ * @property {{ loggedDayCount: number, dailyItemIds: string[] }} [lastPatternRun]
  * @property {string} [deletedAt] Set when deletion starts.
  */
 

@@ -1,4 +1,5 @@
 import { applyChanges, indexDocuments, selectDocuments } from '@/storage/localDocuments';
+import { downloadMedia } from '@/storage/mediaRequests';
 import { LOCAL_VALUES } from '@/storage/storageKeys';
 import { COLLECTIONS } from '@morrow/functions/domain/documents';
 import { buildJournalMarkdown } from '../utils/buildJournalMarkdown';
@@ -51,13 +52,6 @@ function listRecordFiles({ recordsByEntity, changes, localValues }) {
   ];
 }
 
-function createServerMediaFile(api, { path, byteCount }) {
-  const readBytes = async (response) => new Uint8Array(await response.arrayBuffer());
-  const loadBytes = () =>
-    api.sendRequest(`getMedia?path=${encodeURIComponent(path)}`, { method: 'GET' }, readBytes);
-  return { path, byteCount, loadBytes };
-}
-
 async function listUnsentMediaFiles({ uid, mediaFiles, serverMedia }) {
   const serverPaths = new Set(serverMedia.map(({ path }) => path));
   const files = [];
@@ -82,6 +76,6 @@ export async function listExportFiles({ session, mediaFiles, throwIfCancelled })
   return [
     ...listRecordFiles({ recordsByEntity, changes, localValues: session.localValues }),
     ...(await listUnsentMediaFiles({ uid: session.uid, mediaFiles, serverMedia: media })),
-    ...media.map((file) => createServerMediaFile(session.api, file)),
+    ...media.map((file) => ({ ...file, loadBytes: () => downloadMedia(session.api, file.path) })),
   ];
 }
