@@ -1,4 +1,4 @@
-import { countDaysBetween } from './dates.js';
+import { addDays, countDaysBetween } from './dates.js';
 import { COLLECTIONS } from './documents.js';
 
 /**
@@ -21,13 +21,14 @@ import { COLLECTIONS } from './documents.js';
  * @property {'higher' | 'lower' | 'unclear' | 'tooFewDays'} verdict `tooFewDays` has no estimate.
  * @property {number} followedDayCount Days on which the item's check agreed with the schedule.
  * @property {number} [lagDays]
- * @property {number} [difference] On minus off, adjusted for weekends and autocorrelation.
+ * @property {number} [difference] On minus off, adjusted for autocorrelation.
  * @property {[number, number]} [range] The 95% confidence interval of `difference`.
  * @property {number[]} [onValues]
  * @property {number[]} [offValues]
  */
 
 export const EXPERIMENT_DAY_COUNT = 28;
+export const TESTABLE_ITEM_KINDS = ['supplement', 'habit'];
 
 /** Every experiment, newest first. One runs at a time, so a year adds about 13 at most. */
 export const EXPERIMENTS_QUERY = {
@@ -42,4 +43,26 @@ export function getAssignment(experiments, itemId, date) {
       candidate.itemId === itemId && candidate.startDate <= date && date <= candidate.endDate,
   );
   return experiment?.schedule[countDaysBetween(experiment.startDate, date)];
+}
+
+/** An experiment starts tomorrow, because today's item may already be taken. */
+export function planExperimentDates(today) {
+  return { startDate: addDays(today, 1), endDate: addDays(today, EXPERIMENT_DAY_COUNT) };
+}
+
+/** Returns whether `item` stays on the calendar throughout an experiment that is set up `today`. */
+export function isItemTestable(item, today) {
+  const { startDate, endDate } = planExperimentDates(today);
+  return (
+    TESTABLE_ITEM_KINDS.includes(item.kind) &&
+    item.startDate <= startDate &&
+    (item.endDate ?? endDate) >= endDate
+  );
+}
+
+/** Returns the change that puts the item back on its own schedule from `date`. */
+export function buildStopChange(experiment, date) {
+  const endDate = date > experiment.endDate ? experiment.endDate : addDays(date, -1);
+  const patch = { status: 'stopped', endDate };
+  return { collection: COLLECTIONS.experiments, id: experiment.id, patch };
 }

@@ -7,7 +7,7 @@
  * @property {string} effectText The part of `statement` that states the effect.
  * @property {'supplement' | 'habit' | 'tag' | 'steps' | 'sleep' | 'weekday'} factorKind
  * @property {string} variableA A calendar item's id, a tag, `steps`, `sleep` or `weekday`.
- * @property {{ id: string, name: string }[]} [items] Several if they are always taken together.
+ * @property {{ id: string, name: string }[]} items Several if they are always taken together.
  * @property {Outcome} variableB
  * @property {number} lagDays
  * @property {number} effect The mean of `onValues` minus the mean of `offValues`.

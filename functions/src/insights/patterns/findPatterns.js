@@ -1,0 +1,84 @@
+import { mean } from 'jstat';
+import { comparePair } from './comparePair.js';
+import { listFactors } from './listFactors.js';
+import { isOvernightOutcome, MIN_PATTERN_DAY_COUNT, OUTCOMES } from '../../domain/insights.js';
+import { countLoggedDays } from '../dailyRecords.js';
+import { findDiscoveryThreshold } from '../statistics/findDiscoveryThreshold.js';
+import { listOutcomeDays } from '../statistics/laggedSamples.js';
+
+const MIN_RELATIVE_EFFECT = 0.1;
+const FLOAT_TOLERANCE = 1e-9;
+
+/** Their sum bounds the share of users with no real pattern who are shown one. */
+const FALSE_DISCOVERY_RATES = { itemRatings: 0.03, tags: 0.015, other: 0.015 };
+
+function getTestFamily({ source }, outcome) {
+  if (source === 'tag') return 'tags';
+  return source === 'item' && !isOvernightOutcome(outcome) ? 'itemRatings' : 'other';
+}
+
+function getConfidence(n) {
+  if (n >= 30) return 'high';
+  return n >= 15 ? 'medium' : 'low';
+}
+
+function compareAllPairs(records) {
+  const factors = listFactors(records);
+  return OUTCOMES.flatMap((outcome) => {
+    const outcomeDays = listOutcomeDays(records, outcome);
+    const minEffect = MIN_RELATIVE_EFFECT * mean(outcomeDays.map((day) => day.value));
+    return factors.map((factor) => ({
+      factor,
+      outcome,
+      minEffect,
+      comparisons: comparePair(factor, outcome, outcomeDays),
+    }));
+  });
+}
+
+/** Returns the most significant lag with a large enough effect, and the smallest lag on a tie. */
+function selectBestLag({ comparisons, minEffect }) {
+  return comparisons
+    .filter(({ effect }) => effect !== 0 && Math.abs(effect) >= minEffect - FLOAT_TOLERANCE)
+    .sort((first, second) => first.pValue - second.pValue)[0];
+}
+
+function findFamilyPatterns(pairs, falseDiscoveryRate) {
+  const pValues = pairs.flatMap(({ comparisons }) => comparisons.map(({ pValue }) => pValue));
+  const maxPValue = findDiscoveryThreshold(pValues, falseDiscoveryRate);
+
+  return pairs.flatMap((pair) => {
+    const comparison = selectBestLag(pair);
+    if (!comparison) return [];
+
+    const { exposure, ...factor } = pair.factor;
+    return {
+      ...comparison,
+      factor,
+      variableA: factor.keys[0],
+      variableB: pair.outcome,
+      confidence: getConfidence(comparison.n),
+      isSignificant: comparison.pValue <= maxPValue,
+    };
+  });
+}
+
+/**
+ * Returns every pair of factor and outcome with enough days and a large enough effect, at its best
+ * lag. `isSignificant` marks those that are unlikely to be chance. docs/insights.md has the method.
+ *
+ * @param {import('../dailyRecords.js').DailyRecord[]} dailyRecords In any order.
+ */
+export function findPatterns(dailyRecords) {
+  if (countLoggedDays(dailyRecords) < MIN_PATTERN_DAY_COUNT) return [];
+
+  const pairs = compareAllPairs(
+    dailyRecords.toSorted((first, second) => (first.date < second.date ? -1 : 1)),
+  );
+  return Object.entries(FALSE_DISCOVERY_RATES).flatMap(([family, falseDiscoveryRate]) =>
+    findFamilyPatterns(
+      pairs.filter(({ factor, outcome }) => getTestFamily(factor, outcome) === family),
+      falseDiscoveryRate,
+    ),
+  );
+}

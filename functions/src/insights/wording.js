@@ -1,0 +1,49 @@
+/** The words and number formats that pattern statements and weekly cards share. */
+
+export const METRIC_NAMES = {
+  mood: 'mood',
+  energy: 'energy',
+  sleepMinutes: 'sleep',
+  steps: 'steps',
+  hrvMs: 'HRV',
+};
+
+export const TAG_PHRASES = {
+  alcohol: 'alcohol',
+  lateCaffeine: 'late caffeine',
+  lateScreenTime: 'late screen time',
+  lateMeal: 'a late meal',
+  exercise: 'exercise',
+  outdoors: 'time outdoors',
+  company: 'company',
+  stress: 'stress',
+  travel: 'travel',
+  illness: 'illness',
+};
+
+function isRating(metric) {
+  return metric === 'mood' || metric === 'energy';
+}
+
+function formatDuration(totalMinutes) {
+  const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Rounds `value` to the precision at which `metric` is shown. */
+export function roundFigure(metric, value) {
+  return Number(value.toFixed(isRating(metric) ? 1 : 0));
+}
+
+/** Returns "3.8", "7 h 24 min", "52 ms" or "8,420". */
+export function formatFigure(metric, value) {
+  const figure = roundFigure(metric, value);
+  if (isRating(metric)) return figure.toFixed(1);
+  if (metric === 'sleepMinutes') return formatDuration(figure);
+  return metric === 'hrvMs' ? `${figure} ms` : figure.toLocaleString('en-GB');
+}
+
+export function formatDayCount(dayCount) {
+  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+}
