@@ -14,9 +14,16 @@ export function sendCompletion(response, content) {
   });
 }
 
-function sendDefaultResponse(request, response) {
-  if (!request.body.stream) {
-    sendCompletion(response, JSON.stringify({ isCrisis: false }));
+export const EMPTY_ANALYSIS = { facts: [], tags: [], calendarItems: [], goals: [] };
+
+const DEFAULT_OUTPUTS = { risk: { isCrisis: false }, analysis: EMPTY_ANALYSIS };
+
+export function sendDefaultResponse({ body }, response) {
+  if (!body.stream) {
+    sendCompletion(
+      response,
+      JSON.stringify(DEFAULT_OUTPUTS[body.response_format.json_schema.name]),
+    );
     return;
   }
   writeCompletionChunk(response, 'Mock ');
@@ -37,6 +44,7 @@ export async function startModelServer({ handleRequest = sendDefaultResponse, ti
     baseUrl: url,
     apiKey: 'test-key',
     chatModel: 'test-chat-model',
+    transcriptionModel: 'test-transcription-model',
     timeoutMs,
   });
   return { languageModel, requestBodies, stopServer };

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { buildScriptedAnalysis } from './scriptedAnalysis.js';
 import { buildScriptedReply } from './scriptedReply.js';
+import { transcribeScriptedAudio } from './scriptedTranscript.js';
 
 /** Returns a LanguageModel that builds its answers from its input with fixed rules. */
 export function createScriptedModel({ chunkDelayMs = 0 } = {}) {
@@ -11,5 +13,7 @@ export function createScriptedModel({ chunkDelayMs = 0 } = {}) {
       }
     },
     assessRisk: async () => ({ isCrisis: false }),
+    analyzeEntry: async (input) => buildScriptedAnalysis(input),
+    transcribeAudio: transcribeScriptedAudio,
   };
 }

@@ -14,10 +14,12 @@ const STYLE_SCRIPTS = {
   },
 };
 
-function describeSleep({ dailyMetrics, today }) {
+export function describeSleep({ dailyMetrics, today }) {
   const nights = dailyMetrics.filter((day) => day.sleepMinutes !== undefined);
   const lastNight = nights.pop();
-  if (lastNight?.date !== today || nights.length === 0) return null;
+  if (lastNight?.date !== today) return null;
+  if (nights.length === 0)
+    return `You slept **${(lastNight.sleepMinutes / 60).toFixed(1)} hours**.`;
 
   const meanMinutes = nights.reduce((sum, night) => sum + night.sleepMinutes, 0) / nights.length;
   const difference = Math.round(lastNight.sleepMinutes - meanMinutes);
@@ -25,15 +27,30 @@ function describeSleep({ dailyMetrics, today }) {
   return `You slept **${Math.abs(difference)} minutes ${difference < 0 ? 'less' : 'more'}** than usual.`;
 }
 
-/** Returns a reply built from the style, the most relevant fact and one figure of a ReplyContext. */
-export function buildScriptedReply(context) {
+function buildMorningGreeting(context) {
+  const { intention } = context.entry.checkIn;
+  return [
+    'Good morning.',
+    describeSleep(context),
+    intention ? `Your intention for today: “${intention}”` : 'What would make today a good one?',
+  ];
+}
+
+function buildCoachingReply(context) {
   const { opening, question } = STYLE_SCRIPTS[context.coachStyle];
   const [fact] = context.facts;
-  const sentences = [
-    opening,
+  return [
+    context.photo ? 'Thanks for the photo.' : opening,
     describeSleep(context),
     fact && `I remember: “${fact.text}”.`,
     question,
   ];
-  return sentences.filter(Boolean).join(' ');
+}
+
+/** Returns a reply built from the style, the most relevant fact and one figure of a ReplyContext. */
+export function buildScriptedReply(context) {
+  const buildSentences = context.entry.checkIn?.isMorning
+    ? buildMorningGreeting
+    : buildCoachingReply;
+  return buildSentences(context).filter(Boolean).join(' ');
 }

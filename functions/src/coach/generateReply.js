@@ -47,3 +47,12 @@ export async function generateReply(dependencies, { user, entry, now, sendChunk 
     abortController.abort();
   }
 }
+
+/** Resolves to the reply to keep for an edited `entry`: `storedReply`, unless it is now a crisis. */
+export async function reassessReply(dependencies, { user, entry, storedReply, now }) {
+  if (entry.isCrisis) return CRISIS_REPLY;
+
+  await recordModelCall(dependencies, { uid: user.id, now });
+  const { isCrisis } = await dependencies.languageModel.assessRisk({ entry, previousEntries: [] });
+  return isCrisis ? CRISIS_REPLY : storedReply;
+}

@@ -1,7 +1,13 @@
+import { getItemVersion, isItemActive } from '../domain/calendarItems.js';
 import { addDays } from '../domain/dates.js';
 import { COLLECTIONS } from '../domain/documents.js';
+import { getStoragePath } from '../domain/media.js';
 import { joinDailyMetrics } from '../domain/metrics.js';
 import { getLocalDate, getLocalTime } from '../domain/timeZones.js';
+import { loadGoalSummaries } from '../goals/loadGoalSummaries.js';
+import { loadSignificantPatterns } from '../insights/loadSignificantPatterns.js';
+import { loadFacts } from '../memory/factStore.js';
+import { selectFacts } from '../memory/selectFacts.js';
 import { createUserReader } from '../store/userReader.js';
 
 /**
@@ -10,44 +16,91 @@ import { createUserReader } from '../store/userReader.js';
  * @typedef {object} ReplyContext
  * @property {string} coachStyle
  * @property {string} goalsText
+ * @property {'kg' | 'lb'} [weightUnit]
  * @property {string} today
  * @property {string} localTime
  * @property {{ startDate: string, endDate: string }} dateRange The range of `dailyMetrics`.
- * @property {object[]} facts MemoryFacts, the most relevant first.
+ * @property {import('../domain/facts.js').MemoryFact[]} facts The most relevant first.
  * @property {import('../domain/metrics.js').DailyMetrics[]} dailyMetrics
+ * @property {import('../domain/summarizeGoal.js').GoalSummary[]} goals
+ * @property {{ name: string, dose?: string, startDate: string }[]} supplements
+ * @property {{ statement: string, confidence: string }[]} patterns The significant ones.
  * @property {import('../domain/entries.js').Entry[]} previousEntries In ascending order.
  * @property {import('../domain/entries.js').Entry} entry The entry to reply to.
+ * @property {{ bytes: Buffer, contentType: string }} [photo] The image of `entry`.
  */
 
 const MESSAGE_COUNT = 20;
 const METRIC_DAY_COUNT = 14;
 
-/** @returns {Promise<ReplyContext>} */
-export async function loadReplyContext({ firestore }, { user, entry, now }) {
-  const reader = createUserReader(firestore, user.id);
-  const today = getLocalDate(now, user.timezone);
-  const dateRange = { startDate: addDays(today, 1 - METRIC_DAY_COUNT), endDate: today };
+export function getMetricRange(today) {
+  return { startDate: addDays(today, 1 - METRIC_DAY_COUNT), endDate: today };
+}
 
-  const [previousEntries, logsByDate, samplesByDate] = await Promise.all([
-    reader.listDocuments({
-      collection: COLLECTIONS.entries,
-      where: [['createdAt', '<', entry.createdAt]],
-      orderBy: ['createdAt', 'desc'],
-      limit: MESSAGE_COUNT,
-    }),
+async function loadRelevantFacts(reader, entry) {
+  return selectFacts({ facts: await loadFacts(reader), text: entry.text, today: entry.localDate });
+}
+
+async function loadPreviousEntries(reader, entry) {
+  const entries = await reader.listDocuments({
+    collection: COLLECTIONS.entries,
+    where: [['createdAt', '<', entry.createdAt]],
+    orderBy: ['createdAt', 'desc'],
+    limit: MESSAGE_COUNT,
+  });
+  return entries.reverse();
+}
+
+async function loadDailyMetrics(reader, dateRange) {
+  const [logsByDate, samplesByDate] = await Promise.all([
     reader.getDays(COLLECTIONS.dailyLogs, dateRange),
     reader.getDays(COLLECTIONS.healthSamples, dateRange),
   ]);
+  return joinDailyMetrics({ logsByDate, samplesByDate });
+}
+
+async function loadSupplements(reader, today) {
+  const items = await reader.listDocuments({
+    collection: COLLECTIONS.calendarItems,
+    where: [['kind', '==', 'supplement']],
+  });
+  return items
+    .filter((item) => isItemActive(item, today))
+    .map((item) => getItemVersion(item, today))
+    .map(({ name, dose, startDate }) => ({ name, dose, startDate }));
+}
+
+/** @returns {Promise<ReplyContext>} */
+export async function loadReplyContext({ firestore, fileStore }, { user, entry, now }) {
+  const reader = createUserReader(firestore, user.id);
+  const today = getLocalDate(now, user.timezone);
+  const dateRange = getMetricRange(today);
+
+  const [facts, previousEntries, dailyMetrics, goals, supplements, patterns, photo] =
+    await Promise.all([
+      loadRelevantFacts(reader, entry),
+      loadPreviousEntries(reader, entry),
+      loadDailyMetrics(reader, dateRange),
+      loadGoalSummaries(reader, today),
+      loadSupplements(reader, today),
+      loadSignificantPatterns(reader),
+      entry.photoUrl && fileStore.readFile(getStoragePath(user.id, entry.photoUrl)),
+    ]);
 
   return {
     coachStyle: user.coachStyle,
     goalsText: user.goalsText,
+    weightUnit: user.weightUnit,
     today,
     localTime: getLocalTime(now, user.timezone),
     dateRange,
-    facts: [],
-    dailyMetrics: joinDailyMetrics({ logsByDate, samplesByDate }),
-    previousEntries: previousEntries.reverse(),
+    facts,
+    dailyMetrics,
+    goals,
+    supplements,
+    patterns: patterns.map(({ statement, confidence }) => ({ statement, confidence })),
+    previousEntries,
     entry,
+    photo,
   };
 }

@@ -1,7 +1,15 @@
+export function isAnalyzable(entry) {
+  return entry.author === 'user' && !entry.isCrisis && entry.text !== '';
+}
+
+export function getRevision(entry) {
+  return entry.editedAt ?? entry.createdAt;
+}
+
 /** Enqueues the `analyzeEntry` task, once for each revision of a user's `entry`. */
 export async function enqueueAnalysis({ taskQueue }, { uid, entry }) {
-  if (entry.author !== 'user' || entry.isCrisis || entry.text === '') return;
+  if (!isAnalyzable(entry)) return;
 
-  const revision = entry.editedAt ?? entry.createdAt;
-  await taskQueue.enqueueTask('analyzeEntry', { uid, entryId: entry.id, revision });
+  const payload = { uid, entryId: entry.id, revision: getRevision(entry) };
+  await taskQueue.enqueueTask('analyzeEntry', payload);
 }

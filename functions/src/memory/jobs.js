@@ -1,1 +1,3 @@
-export const memoryJobs = [];
+import { analyzeEntry } from './analyzeEntry.js';
+
+export const memoryJobs = [{ name: 'analyzeEntry', run: analyzeEntry }];

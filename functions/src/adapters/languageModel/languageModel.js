@@ -1,14 +1,20 @@
+import { analysisSchema, buildAnalysisMessages } from './analysisPrompt.js';
 import { createChatClient } from './chatClient.js';
+import { convertAnalysis } from './convertAnalysis.js';
 import { buildReplyMessages } from './replyPrompt.js';
 import { buildRiskMessages, riskSchema } from './riskPrompt.js';
+import { createTranscriber } from './transcription.js';
 import { getRequiredVariable } from '../../config.js';
 
 /** @typedef {import('../../coach/loadReplyContext.js').ReplyContext} ReplyContext */
+/** @typedef {import('../../memory/analyzeEntry.js').EntryAnalysis} EntryAnalysis */
 
 /**
  * @typedef {object} LanguageModel
  * @property {(context: ReplyContext, signal: AbortSignal) => AsyncIterable<string>} streamReply
- * @property {(context: ReplyContext) => Promise<{ isCrisis: boolean }>} assessRisk
+ * @property {(input: { entry: object, previousEntries: object[] }) => Promise<{ isCrisis: boolean }>} assessRisk
+ * @property {(input: { entry: object, knownFacts: object[] }) => Promise<EntryAnalysis>} analyzeEntry
+ * @property {(audio: { bytes: Buffer, contentType: string }) => Promise<string>} transcribeAudio
  */
 
 export function readModelConfig() {
@@ -16,6 +22,7 @@ export function readModelConfig() {
     baseUrl: getRequiredVariable('MODEL_BASE_URL'),
     apiKey: getRequiredVariable('MODEL_API_KEY'),
     chatModel: getRequiredVariable('MODEL_CHAT_NAME'),
+    transcriptionModel: getRequiredVariable('MODEL_TRANSCRIPTION_NAME'),
   };
 }
 
@@ -30,5 +37,11 @@ export function createLanguageModel(config) {
     streamReply: (context, signal) => chatClient.streamText(buildReplyMessages(context), signal),
     assessRisk: (context) =>
       chatClient.requestJson(buildRiskMessages(context), { name: 'risk', schema: riskSchema }),
+    async analyzeEntry(input) {
+      const format = { name: 'analysis', schema: analysisSchema };
+      const output = await chatClient.requestJson(buildAnalysisMessages(input), format);
+      return convertAnalysis(output, input.entry);
+    },
+    transcribeAudio: createTranscriber(config),
   };
 }

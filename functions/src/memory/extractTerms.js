@@ -1,0 +1,41 @@
+import { stemmer } from 'stemmer';
+import { buildQueryTerms, splitWords } from '../domain/searchTerms.js';
+
+const STOP_WORDS = new Set(
+  splitWords(`
+  a about after again all also am an and any are as at be because been before being both but by can
+  could d did didn do does doesn doing don during each for from had has have having he her here hers
+  him his how i if in into is isn it its just ll m many me might more most much my no not of off on or
+  other our out over re s she should so some such t than that the their them then there these they
+  this those to too up us ve very was wasn we were what when where which while who whom why will with
+  would you your`),
+);
+
+const LATIN_WORD_PATTERN = /^[a-z0-9]+$/;
+const PREFIX_LENGTH = 4;
+
+/** Returns the stems of `text` without stop words. A script without spaces gives character pairs. */
+export function extractStems(text) {
+  return splitWords(text)
+    .filter((word) => !STOP_WORDS.has(word))
+    .flatMap((word) => (LATIN_WORD_PATTERN.test(word) ? stemmer(word) : buildQueryTerms(word)));
+}
+
+/** A prefix links the word forms that the English stemmer misses, such as "Schlaf" and "schlafen". */
+function convertToTerms(token) {
+  return extractStems(token).flatMap((stem) => [stem, `${stem.slice(0, PREFIX_LENGTH)}*`]);
+}
+
+/** Returns a function from a text to its search terms, which converts each distinct token once. */
+export function createTermExtractor() {
+  const termsByToken = new Map();
+
+  return function extractTerms(text) {
+    const terms = [];
+    for (const token of text.split(' ')) {
+      if (!termsByToken.has(token)) termsByToken.set(token, convertToTerms(token));
+      terms.push(...termsByToken.get(token));
+    }
+    return terms;
+  };
+}

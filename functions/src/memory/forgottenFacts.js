@@ -1,0 +1,45 @@
+import { extractStems } from './extractTerms.js';
+import { getFactId, hashText } from './mergeFacts.js';
+import { COLLECTIONS } from '../domain/documents.js';
+import { getSearchableText } from '../domain/facts.js';
+
+/**
+ * An entry can be analysed after a fact was forgotten or corrected: on an edit, a retry or a late
+ * sync. A tombstone holds the hashed terms of the old wording, so that it cannot return that way.
+ */
+
+function hashTerms(text) {
+  return [...new Set(extractStems(text))].map(hashText);
+}
+
+export function buildTombstoneChange({ id, text = '', sourceEntryIds = [] }, now) {
+  return {
+    collection: COLLECTIONS.forgottenFacts,
+    id: hashText(`${id} ${text}`),
+    patch: {
+      factId: id,
+      termHashes: hashTerms(text),
+      sourceEntryIds,
+      forgottenAt: now.toISOString(),
+    },
+  };
+}
+
+/** What the user writes after forgetting a fact is new, so only later tombstones apply to `entry`. */
+export function loadTombstones(reader, entry) {
+  return reader.listDocuments({
+    collection: COLLECTIONS.forgottenFacts,
+    where: [['forgottenAt', '>=', entry.createdAt]],
+  });
+}
+
+/** The model can reword a fact, so one shared term is a match in the entry that it came from. */
+export function isForgotten(extractedFact, { entry, tombstones }) {
+  const factHashes = hashTerms(getSearchableText(extractedFact));
+
+  return tombstones.some(({ factId, termHashes, sourceEntryIds }) => {
+    const sharedCount = termHashes.filter((hash) => factHashes.includes(hash)).length;
+    const maxSharedCount = sourceEntryIds.includes(entry.id) ? 0 : termHashes.length / 2;
+    return factId === getFactId(extractedFact) || sharedCount > maxSharedCount;
+  });
+}

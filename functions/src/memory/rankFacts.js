@@ -1,0 +1,77 @@
+import MiniSearch from 'minisearch';
+import { createTermExtractor } from './extractTerms.js';
+import { findNamedDates } from './findNamedDates.js';
+import { countDaysBetween } from '../domain/dates.js';
+import { getSearchableText } from '../domain/facts.js';
+
+/** Each signal is between 0 and 1. docs/coach.md has the measured recall. */
+const WEIGHTS = { match: 1, namedDate: 0.4, sameDay: 0.4, related: 0.3, recency: 0.1 };
+const RECENCY_HALF_LIFE_DAYS = 90;
+const BEST_MATCH_COUNT = 3;
+// Facts are all short, so their length carries no information.
+const BM25_PARAMETERS = { k: 1.2, b: 0, d: 0.5 };
+
+/** Returns the BM25 score of each of `termLists` for `queryTerms`, scaled so that the best is 1. */
+function scoreTermLists(termLists, queryTerms) {
+  const queryTermSet = new Set(queryTerms);
+  const index = new MiniSearch({ fields: ['text'], tokenize: (text) => text.split(' ') });
+  // The index serves one query, so it omits every other term, which makes it far quicker to build.
+  termLists.forEach((terms, id) => {
+    const text = terms.filter((term) => queryTermSet.has(term)).join(' ');
+    index.add(text ? { id, text } : { id });
+  });
+
+  const results = index.search([...queryTermSet].join(' '), { bm25: BM25_PARAMETERS });
+  const scores = termLists.map(() => 0);
+  // MiniSearch multiplies a score by the number of matching terms, which the square root offsets.
+  for (const { id, score } of results) scores[id] = Math.sqrt(score / results[0].score);
+  return scores;
+}
+
+function sortIndexes(scores) {
+  return [...scores.keys()].sort((first, second) => scores[second] - scores[first]);
+}
+
+function isSeenInRange({ firstSeen, lastSeen }, { startDate, endDate }) {
+  return [firstSeen, lastSeen].some((date) => date >= startDate && date <= endDate);
+}
+
+/** Returns, for each `lastSeen`, the score that all its facts share. */
+function scoreDates({ facts, matchScores, today }) {
+  const scoreByDate = new Map();
+  for (const index of sortIndexes(matchScores)) {
+    const date = facts[index].lastSeen;
+    if (scoreByDate.has(date)) continue;
+
+    const recency = 0.5 ** (Math.max(0, countDaysBetween(date, today)) / RECENCY_HALF_LIFE_DAYS);
+    scoreByDate.set(date, WEIGHTS.sameDay * matchScores[index] + WEIGHTS.recency * recency);
+  }
+  return scoreByDate;
+}
+
+/** Returns `facts` in descending order of relevance to `text`. Ties keep their order. */
+export function rankFacts({ facts, text, today }) {
+  const extractTerms = createTermExtractor();
+  const termLists = facts.map((fact) => extractTerms(getSearchableText(fact)));
+  const namedRanges = findNamedDates(text, today);
+
+  const matchScores = scoreTermLists(termLists, extractTerms(text));
+  const directScores = facts.map(
+    (fact, index) =>
+      WEIGHTS.match * matchScores[index] +
+      WEIGHTS.namedDate * namedRanges.some((range) => isSeenInRange(fact, range)),
+  );
+
+  const bestMatchTerms = sortIndexes(directScores)
+    .filter((index) => matchScores[index] > 0)
+    .slice(0, BEST_MATCH_COUNT)
+    .flatMap((index) => termLists[index]);
+  const relatedScores = scoreTermLists(termLists, bestMatchTerms);
+  const scoreByDate = scoreDates({ facts, matchScores, today });
+
+  const scores = facts.map(
+    (fact, index) =>
+      directScores[index] + WEIGHTS.related * relatedScores[index] + scoreByDate.get(fact.lastSeen),
+  );
+  return sortIndexes(scores).map((index) => facts[index]);
+}
