@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import Brain from 'lucide-react-native/icons/brain';
+import Search from 'lucide-react-native/icons/search';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  MessageView,
+  NavigationBar,
+  PageHeading,
+  QueryBoundary,
+  Screen,
+} from '@/shared/components';
+import { colors, spacing } from '@/shared/theme';
+import { FactListItem } from '../components/FactListItem';
+import { MemoryHeader } from '../components/MemoryHeader';
+import { useFactFilter } from '../hooks/useFactFilter';
+import { useFacts } from '../hooks/useFacts';
+
+// Anchoring to a row would scroll the search field away as the results change.
+const SCROLL_ANCHORING = { disabled: true };
+
+function renderRow({ item: row }) {
+  return <FactListItem {...row} />;
+}
+
+export function MemoryScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { facts, ...loadState } = useFacts();
+  const filter = useFactFilter(facts);
+
+  if (facts.length === 0) {
+    return (
+      <Screen header={<NavigationBar />}>
+        <PageHeading title={t('memory.title')} />
+        <QueryBoundary query={loadState}>
+          <MessageView
+            icon={Brain}
+            color={colors.weight}
+            title={t('memory.empty.title')}
+            message={t('memory.empty.message')}
+            actionLabel={t('memory.empty.action')}
+            onAction={() => navigation.popTo('Tabs', { screen: 'Journal' })}
+          />
+        </QueryBoundary>
+      </Screen>
+    );
+  }
+
+  const listFooter = (
+    <QueryBoundary query={loadState}>
+      {filter.rows.length === 0 && (
+        <MessageView
+          icon={Search}
+          color={colors.weight}
+          title={t('memory.noMatches.title')}
+          message={t('memory.noMatches.message')}
+          actionLabel={t('memory.noMatches.action')}
+          onAction={filter.clearFilter}
+        />
+      )}
+    </QueryBoundary>
+  );
+
+  return (
+    <Screen header={<NavigationBar />} isScrollable={false}>
+      <FlashList
+        data={filter.rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.fact.id}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        ListHeaderComponent={<MemoryHeader factCount={facts.length} filter={filter} />}
+        ListFooterComponent={listFooter}
+        ListFooterComponentStyle={styles.footer}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+});
