@@ -1,7 +1,6 @@
 import { addDays, getMonth, listDates } from './dates.js';
 import { COLLECTIONS } from './documents.js';
-import { getGoalTarget, METRIC_BY_GOAL_TYPE } from './goals.js';
-import { HEALTH_TYPE_BY_METRIC } from './metrics.js';
+import { getGoalTarget, getHealthType } from './goals.js';
 
 /**
  * All completions of the goal with the same id, as `months[YYYY-MM][DD] = met`. One document holds
@@ -20,7 +19,7 @@ export function getSampleRange({ startDate, endDate }) {
 
 /** Returns the value that counts for `goalType` on `date`, or undefined if there is none. */
 export function getGoalValue(goalType, date, samplesByDate) {
-  const healthType = HEALTH_TYPE_BY_METRIC[METRIC_BY_GOAL_TYPE[goalType]];
+  const healthType = getHealthType(goalType);
   const dates =
     goalType === 'weight' ? listDates(addDays(date, -WEIGHT_CARRY_DAY_COUNT), date) : [date];
   return dates.map((sampleDate) => samplesByDate[sampleDate]?.[healthType]).findLast(Boolean)

@@ -1,4 +1,5 @@
 import { addDays } from './dates.js';
+import { HEALTH_TYPE_BY_METRIC } from './metrics.js';
 
 /**
  * The fields of a goal that decide whether a date or week is met.
@@ -34,6 +35,11 @@ export const METRIC_BY_GOAL_TYPE = {
 export const MAX_GOAL_TITLE_LENGTH = 80;
 
 const TARGET_FIELDS = ['type', 'target', 'direction', 'weeklyCount'];
+
+/** Returns the HealthSample type behind `goalType`, or undefined for `manual`. */
+export function getHealthType(goalType) {
+  return HEALTH_TYPE_BY_METRIC[METRIC_BY_GOAL_TYPE[goalType]];
+}
 
 /** @returns {GoalTarget} The target that applied on `date`. */
 export function getGoalTarget(goal, date) {

@@ -34,12 +34,20 @@ export function getSummarySampleRange(today) {
  * Evaluates recent dates from `samplesByDate` and takes older ones from the stored completions, so
  * the result is right after midnight and before the server has received a sync.
  *
+ * @param {object} options
+ * @param {boolean} [options.hasAllSamples] If false, a date without a sample keeps its completion.
  * @returns {GoalSummary}
  */
-export function summarizeGoal(goal, { completionDocuments, samplesByDate, today }) {
+export function summarizeGoal(
+  goal,
+  { completionDocuments, samplesByDate, today, hasAllSamples = true },
+) {
+  const recentOutcomes = Object.entries(
+    evaluateHealthGoal(goal, { samplesByDate, startDate: getRecentStartDate(today), today }),
+  ).filter(([, met]) => hasAllSamples || met !== null);
   const metByDate = {
     ...unpackCompletions(goal, completionDocuments),
-    ...evaluateHealthGoal(goal, { samplesByDate, startDate: getRecentStartDate(today), today }),
+    ...Object.fromEntries(recentOutcomes),
   };
   const metDates = Object.keys(metByDate)
     .filter((date) => metByDate[date] && date <= today)

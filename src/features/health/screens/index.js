@@ -1,1 +1,5 @@
-export const healthScreens = [];
+import { HealthStatusScreen } from './HealthStatusScreen';
+
+export const healthScreens = [
+  { name: 'HealthStatus', component: HealthStatusScreen, accessStates: ['unlocked'] },
+];

@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import { useSyncResult } from '@/features/health/hooks/useHealthSync';
+import { useToday } from '@/shared/hooks/useClock';
+import { combineLoadStates, useDays, useDocuments } from '@/storage/useDocuments';
+import { COLLECTIONS } from '@morrow/functions/domain/documents';
+import { getSummarySampleRange, summarizeGoal } from '@morrow/functions/domain/summarizeGoal';
+import { isHealthDataMissing } from '../utils/isHealthDataMissing';
+
+export function useGoalDocuments() {
+  return useDocuments({ collection: COLLECTIONS.goals, orderBy: ['createdAt', 'asc'] });
+}
+
+/** Returns every goal as a GoalSummary with `needsHealthData`, the oldest first. */
+export function useGoals() {
+  const today = useToday();
+  const outcomes = useSyncResult()?.outcomes;
+  const goalQuery = useGoalDocuments();
+  const completionQuery = useDocuments({ collection: COLLECTIONS.goalCompletions });
+  const sampleQuery = useDays(COLLECTIONS.healthSamples, getSummarySampleRange(today));
+  const completionDocuments = completionQuery.documents;
+  const samplesByDate = sampleQuery.days;
+  // A month that begins offline has no cached samples, so the goals never wait for them.
+  const hasAllSamples = sampleQuery.status === 'ready';
+
+  const goals = useMemo(() => {
+    const context = { completionDocuments, samplesByDate, hasAllSamples, outcomes, today };
+    return goalQuery.documents.map((goal) => ({
+      ...summarizeGoal(goal, context),
+      needsHealthData: isHealthDataMissing(goal.type, context),
+    }));
+  }, [goalQuery.documents, completionDocuments, samplesByDate, hasAllSamples, outcomes, today]);
+  return { goals, ...combineLoadStates(goalQuery, completionQuery) };
+}
