@@ -47,8 +47,6 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'backend',
-      // Jest 29 cannot resolve this package's export pattern.
-      moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
       testMatch: ['<rootDir>/{functions/src,dev/functions,test/api,test/rules}/**/*.test.js'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupPropertyTests.js'],
     },
