@@ -2,7 +2,7 @@
  * A renewing subscription stays usable this long after its period ends, so that neither a late
  * notification nor an offline phone locks the app at a renewal. A reported failure ends it early.
  */
-export const RENEWAL_LEEWAY_MS = 3 * 24 * 60 * 60 * 1000;
+export const RENEWAL_LEEWAY_MS = 24 * 60 * 60 * 1000;
 
 const NO_PURCHASE = { store: null, expiresAtMs: 0, renewalState: null };
 
