@@ -1,5 +1,6 @@
 import { addDays, countDaysBetween } from './dates.js';
 import { COLLECTIONS } from './documents.js';
+import { MAX_LAG_DAYS } from './insights.js';
 
 /**
  * @typedef {object} Experiment
@@ -48,6 +49,11 @@ export function getAssignment(experiments, itemId, date) {
 /** An experiment starts tomorrow, because today's item may already be taken. */
 export function planExperimentDates(today) {
   return { startDate: addDays(today, 1), endDate: addDays(today, EXPERIMENT_DAY_COUNT) };
+}
+
+/** Returns the first date on which the last day's slowest effect has been fully recorded. */
+export function getResultDate({ endDate }) {
+  return addDays(endDate, MAX_LAG_DAYS + 1);
 }
 
 /** Returns whether `item` stays on the calendar throughout an experiment that is set up `today`. */

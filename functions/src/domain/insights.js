@@ -49,6 +49,7 @@ export const METRIC_BY_OUTCOME = {
 export const OUTCOMES = Object.keys(METRIC_BY_OUTCOME);
 export const TREND_METRICS = ['mood', 'energy', 'sleepMinutes', 'steps', 'hrvMs'];
 
+export const MAX_LAG_DAYS = 3;
 export const MIN_PATTERN_DAY_COUNT = 21;
 export const MIN_WEEKLY_DAY_COUNT = 3;
 

@@ -1,11 +1,16 @@
 import { countDaysBetween, getWeekday } from '../../domain/dates.js';
-import { isOvernightOutcome, listMetricPoints, METRIC_BY_OUTCOME } from '../../domain/insights.js';
+import {
+  isOvernightOutcome,
+  listMetricPoints,
+  MAX_LAG_DAYS,
+  METRIC_BY_OUTCOME,
+} from '../../domain/insights.js';
 
 /** @typedef {Map<number, boolean>} Exposure Whether a factor was on, by day index. Absent is unknown. */
 /** @typedef {{ dayIndex: number, value: number, isWeekend: boolean }} OutcomeDay */
 /** @typedef {(OutcomeDay & { isOn: boolean })[]} Sample In ascending order of `dayIndex`. */
 
-export const ALL_LAGS = [0, 1, 2, 3];
+export const ALL_LAGS = [...Array(MAX_LAG_DAYS + 1).keys()];
 
 export function getDayIndex(date) {
   return countDaysBetween('1970-01-01', date);

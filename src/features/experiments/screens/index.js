@@ -1,1 +1,7 @@
-export const experimentScreens = [];
+import { ExperimentScreen } from './ExperimentScreen';
+import { ExperimentSetupScreen } from './ExperimentSetupScreen';
+
+export const experimentScreens = [
+  { name: 'Experiment', component: ExperimentScreen, accessStates: ['unlocked'] },
+  { name: 'ExperimentSetup', component: ExperimentSetupScreen, accessStates: ['unlocked'] },
+];

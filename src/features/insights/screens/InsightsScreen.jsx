@@ -1,7 +1,44 @@
 import { useTranslation } from 'react-i18next';
-import { Screen, TitleBar } from '@/shared/components';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen, SegmentedControl, TitleBar } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+import { ChartsView } from '../components/ChartsView';
+import { PatternsView } from '../components/PatternsView';
+import { WeeklyView } from '../components/WeeklyView';
 
-export function InsightsScreen() {
+const VIEWS = { weekly: WeeklyView, patterns: PatternsView, charts: ChartsView };
+
+export function InsightsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  return <Screen hasTabBar header={<TitleBar title={t('common.tabs.Insights')} />} />;
+  const view = route.params?.view ?? 'weekly';
+  const SelectedView = VIEWS[view];
+
+  return (
+    <Screen hasTabBar isScrollable={false} header={<TitleBar title={t('common.tabs.Insights')} />}>
+      <View style={styles.viewPicker}>
+        <SegmentedControl
+          label={t('insights.viewLabel')}
+          options={Object.keys(VIEWS).map((value) => ({
+            value,
+            label: t(`insights.views.${value}`),
+          }))}
+          value={view}
+          onChange={(value) => navigation.setParams({ view: value })}
+        />
+      </View>
+      <ScrollView key={view} contentContainerStyle={styles.content}>
+        <SelectedView />
+      </ScrollView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  viewPicker: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
+});

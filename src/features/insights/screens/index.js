@@ -1,1 +1,5 @@
-export const insightScreens = [];
+import { PatternScreen } from './PatternScreen';
+
+export const insightScreens = [
+  { name: 'Pattern', component: PatternScreen, accessStates: ['unlocked'] },
+];

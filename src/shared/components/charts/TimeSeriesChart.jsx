@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { containerPresets } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { listDates } from '@morrow/functions/domain/dates';
-import { computeMean } from '@morrow/functions/domain/insights';
 import { Typography } from '../Typography';
 import { ChartCursor } from './ChartCursor';
 import { ChartFrame } from './ChartFrame';
@@ -23,7 +22,6 @@ function describeSeries({ label, points, formatValue }) {
   return t('insights.chart.summary', {
     label,
     count: points.length,
-    average: formatValue(computeMean(values)),
     minimum: formatValue(Math.min(...values)),
     maximum: formatValue(Math.max(...values)),
     latest: formatValue(values.at(-1)),

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartSpline from 'lucide-react-native/icons/chart-spline';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConnectHealth } from '@/features/health/hooks/useConnectHealth';
+import {
+  IconDisc,
+  MessageView,
+  Notice,
+  QueryBoundary,
+  SegmentedControl,
+  Skeleton,
+  Typography,
+} from '@/shared/components';
+import { useUser } from '@/shared/hooks/useUser';
+import { METRIC_STYLES } from '@/shared/utils/metricStyles';
+import { TREND_METRICS } from '@morrow/functions/domain/insights';
+import { MetricCard } from './MetricCard';
+import { CHART_DAY_COUNTS, useRecentMetrics } from '../hooks/useRecentMetrics';
+
+export function ChartsView() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { healthLinked } = useUser();
+  const connectHealth = useConnectHealth();
+  const { dailyMetrics, ...query } = useRecentMetrics();
+  const [dayCount, setDayCount] = useState(30);
+
+  return (
+    <QueryBoundary query={query} skeleton={<Skeleton heights={[46, 240, 240]} />}>
+      {dailyMetrics.length === 0 ? (
+        <MessageView
+          icon={ChartSpline}
+          title={t('insights.charts.empty.title')}
+          message={t('insights.charts.empty.message')}
+          actionLabel={t('insights.checkIn')}
+          onAction={() => navigation.navigate('DailyCheckIn')}
+        />
+      ) : (
+        <>
+          <SegmentedControl
+            label={t('insights.charts.rangeLabel')}
+            options={CHART_DAY_COUNTS.map((value) => ({
+              value,
+              label: t('insights.charts.range', { dayCount: value }),
+            }))}
+            value={dayCount}
+            onChange={setDayCount}
+          />
+          {TREND_METRICS.map((metric) => (
+            <MetricCard
+              key={metric}
+              metric={metric}
+              dailyMetrics={dailyMetrics}
+              dayCount={dayCount}
+              trailing={<IconDisc {...METRIC_STYLES[metric]} />}
+            />
+          ))}
+          <Typography preset="caption" isCentered>
+            {t('insights.charts.hint')}
+          </Typography>
+        </>
+      )}
+      {!healthLinked && (
+        <Notice
+          {...METRIC_STYLES.heartRate}
+          message={t('insights.charts.connect.message')}
+          actionLabel={t('insights.charts.connect.action')}
+          onAction={connectHealth}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
