@@ -3,7 +3,7 @@ import { watchBridge } from '../../modules/watch-bridge';
 
 /**
  * @typedef {object} WatchOccurrence
- * @property {string} id The id of the phone's notification and system alarm for this occurrence.
+ * @property {string} id The id by which modules/system-alarm stops or snoozes it.
  * @property {string} date
  * @property {string} time The watch resolves `date` and `time` in its own time zone.
  * @property {string} [snoozedUntil]
