@@ -21,21 +21,38 @@ export function extractStems(text) {
     .flatMap((word) => (LATIN_WORD_PATTERN.test(word) ? stemmer(word) : buildQueryTerms(word)));
 }
 
-/** A prefix links the word forms that the English stemmer misses, such as "Schlaf" and "schlafen". */
-function convertToTerms(token) {
-  return extractStems(token).flatMap((stem) => [stem, `${stem.slice(0, PREFIX_LENGTH)}*`]);
+function getPrefix(stem) {
+  return [...stem].slice(0, PREFIX_LENGTH).join('');
 }
 
-/** Returns a function from a text to its search terms, which converts each distinct token once. */
-export function createTermExtractor() {
-  const termsByToken = new Map();
+/**
+ * Returns the stems of `text` and their prefixes. A prefix links the word forms that the English
+ * stemmer misses, such as "Schlaf" and "schlafen".
+ */
+export function extractTerms(text) {
+  return extractStems(text).flatMap((stem) => [stem, `${getPrefix(stem)}*`]);
+}
 
-  return function extractTerms(text) {
-    const terms = [];
-    for (const token of text.split(' ')) {
-      if (!termsByToken.has(token)) termsByToken.set(token, convertToTerms(token));
-      terms.push(...termsByToken.get(token));
+/**
+ * Returns a function from a normalized text to the terms that it shares with `queryText`, joined by
+ * spaces. Stemming thousands of facts is slow, so it stems only words that start like a query word.
+ */
+export function createTermMatcher(queryText) {
+  const queryTerms = new Set(extractTerms(queryText));
+  // A stem can end in a letter that its word lacks: "hoping" gives "hope", and "easy" gives "easi".
+  const wordStarts = extractStems(queryText).map((stem) => getPrefix(stem).replace(/\B[ei]$/, ''));
+  const wordPattern = new RegExp(
+    `(?<![a-z0-9])(?:${[...new Set(wordStarts)].join('|')})[\\p{L}\\p{M}\\p{N}]*`,
+    'gu',
+  );
+  const termsByWord = new Map();
+
+  function getSharedTerms(word) {
+    if (!termsByWord.has(word)) {
+      const sharedTerms = extractTerms(word).filter((term) => queryTerms.has(term));
+      termsByWord.set(word, sharedTerms.join(' '));
     }
-    return terms;
-  };
+    return termsByWord.get(word);
+  }
+  return (normalizedText) => normalizedText.match(wordPattern)?.map(getSharedTerms).join(' ');
 }

@@ -1,8 +1,9 @@
 import MiniSearch from 'minisearch';
-import { createTermExtractor } from './extractTerms.js';
+import { createTermMatcher, extractTerms } from './extractTerms.js';
 import { findNamedDates } from './findNamedDates.js';
 import { countDaysBetween } from '../domain/dates.js';
 import { getSearchableText } from '../domain/facts.js';
+import { normalizeText } from '../domain/searchTerms.js';
 
 /** Each signal is between 0 and 1. docs/coach.md has the measured recall. */
 const WEIGHTS = { match: 1, namedDate: 0.4, sameDay: 0.4, related: 0.3, recency: 0.1 };
@@ -11,18 +12,16 @@ const BEST_MATCH_COUNT = 3;
 // Facts are all short, so their length carries no information.
 const BM25_PARAMETERS = { k: 1.2, b: 0, d: 0.5 };
 
-/** Returns the BM25 score of each of `termLists` for `queryTerms`, scaled so that the best is 1. */
-function scoreTermLists(termLists, queryTerms) {
-  const queryTermSet = new Set(queryTerms);
-  const index = new MiniSearch({ fields: ['text'], tokenize: (text) => text.split(' ') });
-  // The index serves one query, so it omits every other term, which makes it far quicker to build.
-  termLists.forEach((terms, id) => {
-    const text = terms.filter((term) => queryTermSet.has(term)).join(' ');
-    index.add(text ? { id, text } : { id });
-  });
+/** Returns the BM25 score of each of `texts` for `queryText`, scaled so that the best is 1. */
+function scoreTexts(texts, queryText) {
+  // The index serves one query, so it needs no other terms.
+  const index = new MiniSearch({ fields: ['terms'], tokenize: (terms) => terms.split(' ') });
+  const matchTerms = createTermMatcher(queryText);
+  index.addAll(texts.map((text, id) => ({ id, terms: matchTerms(text) })));
 
-  const results = index.search([...queryTermSet].join(' '), { bm25: BM25_PARAMETERS });
-  const scores = termLists.map(() => 0);
+  const queryTerms = [...new Set(extractTerms(queryText))];
+  const results = index.search(queryTerms.join(' '), { bm25: BM25_PARAMETERS });
+  const scores = texts.map(() => 0);
   // MiniSearch multiplies a score by the number of matching terms, which the square root offsets.
   for (const { id, score } of results) scores[id] = Math.sqrt(score / results[0].score);
   return scores;
@@ -51,22 +50,21 @@ function scoreDates({ facts, matchScores, today }) {
 
 /** Returns `facts` in descending order of relevance to `text`. Ties keep their order. */
 export function rankFacts({ facts, text, today }) {
-  const extractTerms = createTermExtractor();
-  const termLists = facts.map((fact) => extractTerms(getSearchableText(fact)));
+  const texts = facts.map((fact) => normalizeText(getSearchableText(fact)));
   const namedRanges = findNamedDates(text, today);
 
-  const matchScores = scoreTermLists(termLists, extractTerms(text));
+  const matchScores = scoreTexts(texts, text);
   const directScores = facts.map(
     (fact, index) =>
       WEIGHTS.match * matchScores[index] +
       WEIGHTS.namedDate * namedRanges.some((range) => isSeenInRange(fact, range)),
   );
 
-  const bestMatchTerms = sortIndexes(directScores)
+  const bestMatchTexts = sortIndexes(directScores)
     .filter((index) => matchScores[index] > 0)
     .slice(0, BEST_MATCH_COUNT)
-    .flatMap((index) => termLists[index]);
-  const relatedScores = scoreTermLists(termLists, bestMatchTerms);
+    .map((index) => texts[index]);
+  const relatedScores = scoreTexts(texts, bestMatchTexts.join(' '));
   const scoreByDate = scoreDates({ facts, matchScores, today });
 
   const scores = facts.map(
