@@ -16,6 +16,11 @@ export function GoalCard({ goal, onPress }) {
   const { icon, color } = GOAL_STYLES[goal.type];
   const isManual = goal.type === 'manual';
   const count = goal.currentStreak;
+  // A weight target takes months to reach, so its best streak shows only once there is one.
+  const hasBestStreak = goal.type !== 'weight' || goal.bestStreak > 0;
+  const subtitle = hasBestStreak
+    ? t('goals.progress.withBest', { progressText, count: goal.bestStreak })
+    : progressText;
   const streakLabel = t(`goals.streak.${goal.frequency}Label`, { count });
 
   return (
@@ -29,7 +34,7 @@ export function GoalCard({ goal, onPress }) {
             color={color}
             isIconFilled={goal.isMetToday}
             title={goal.title}
-            subtitle={progressText}
+            subtitle={subtitle}
             trailing={
               <Badge
                 icon={Flame}
@@ -37,7 +42,7 @@ export function GoalCard({ goal, onPress }) {
                 label={t(`goals.streak.${goal.frequency}`, { count })}
               />
             }
-            aria-label={[goal.title, progressText, streakLabel].join(', ')}
+            aria-label={[goal.title, subtitle, streakLabel].join(', ')}
             onPress={onPress}
           />
         </View>

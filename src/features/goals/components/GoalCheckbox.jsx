@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconDisc, Touchable } from '@/shared/components';
-import { colors, radius, sizes } from '@/shared/theme';
+import { colors, radius } from '@/shared/theme';
 import { getDeviceDate } from '@/shared/utils/device';
 import { useGoalActions } from '../hooks/useGoalActions';
 import { GOAL_STYLES } from '../utils/goalStyles';
@@ -10,6 +10,7 @@ import { GOAL_STYLES } from '../utils/goalStyles';
 export function GoalCheckbox({ goal }) {
   const { t } = useTranslation();
   const { setCompletion } = useGoalActions(goal);
+  const { icon, color } = GOAL_STYLES.manual;
 
   return (
     <Touchable
@@ -19,21 +20,16 @@ export function GoalCheckbox({ goal }) {
       haptic={goal.isMetToday ? 'selection' : 'success'}
       onPress={() => setCompletion(getDeviceDate(), !goal.isMetToday)}
     >
-      {goal.isMetToday ? (
-        <IconDisc isFilled {...GOAL_STYLES.manual} />
-      ) : (
-        <View style={styles.ring} />
-      )}
+      <IconDisc
+        isFilled={goal.isMetToday}
+        icon={icon}
+        color={goal.isMetToday ? color : colors.textSubtle}
+      />
+      <View style={[StyleSheet.absoluteFill, styles.ring]} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    borderRadius: radius.full,
-    borderWidth: 2,
-    borderColor: colors.accent,
-  },
+  ring: { borderRadius: radius.full, borderWidth: 2, borderColor: colors.accent },
 });

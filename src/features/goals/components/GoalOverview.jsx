@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, FigureRow, Typography } from '@/shared/components';
 import { useWeightUnit } from '@/shared/hooks/useWeightUnit';
-import { containerPresets } from '@/shared/theme';
+import { colors, containerPresets } from '@/shared/theme';
 import { formatNumber } from '@/shared/utils/numberFormats';
 import { ConnectGoalButton } from './ConnectGoalButton';
 import { GOAL_STYLES } from '../utils/goalStyles';
-import { buildStreakFigure, describeFrequency, describeTarget } from '../utils/goalTexts';
+import {
+  buildStreakFigure,
+  describeFrequency,
+  describeProgress,
+  describeTarget,
+} from '../utils/goalTexts';
 
 export function GoalOverview({ goal }) {
   const { t } = useTranslation();
@@ -24,9 +29,12 @@ export function GoalOverview({ goal }) {
         <Badge icon={Repeat} label={describeFrequency(goal)} />
         {goal.archived && <Badge icon={Archive} label={t('goals.archived')} />}
       </View>
-      <Typography role="heading" preset="statement">
-        {goal.title}
-      </Typography>
+      <View>
+        <Typography role="heading" preset="statement">
+          {goal.title}
+        </Typography>
+        <Typography color={colors.textSecondary}>{describeProgress(goal, weightUnit)}</Typography>
+      </View>
       {goal.needsHealthData && !goal.archived && (
         <Card tint={color}>
           <Typography>{t('goals.detail.needsHealthData')}</Typography>

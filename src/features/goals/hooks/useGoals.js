@@ -10,13 +10,21 @@ export function useGoalDocuments() {
   return useDocuments({ collection: COLLECTIONS.goals, orderBy: ['createdAt', 'asc'] });
 }
 
+/** The reads behind `useGoals`. They also run app-wide, so that Goals opens offline the first time. */
+export function useGoalQueries() {
+  const today = useToday();
+  return {
+    today,
+    goalQuery: useGoalDocuments(),
+    completionQuery: useDocuments({ collection: COLLECTIONS.goalCompletions }),
+    sampleQuery: useDays(COLLECTIONS.healthSamples, getSummarySampleRange(today)),
+  };
+}
+
 /** Returns every goal as a GoalSummary with `needsHealthData`, the oldest first. */
 export function useGoals() {
-  const today = useToday();
+  const { today, goalQuery, completionQuery, sampleQuery } = useGoalQueries();
   const outcomes = useSyncResult()?.outcomes;
-  const goalQuery = useGoalDocuments();
-  const completionQuery = useDocuments({ collection: COLLECTIONS.goalCompletions });
-  const sampleQuery = useDays(COLLECTIONS.healthSamples, getSummarySampleRange(today));
   const completionDocuments = completionQuery.documents;
   const samplesByDate = sampleQuery.days;
   // A month that begins offline has no cached samples, so the goals never wait for them.

@@ -37,9 +37,9 @@ function describeToday({ type, todayValue, isMetToday, needsHealthData }, weight
   return t(needsHealthData ? 'goals.progress.noRecentValue' : 'goals.progress.noValue');
 }
 
-/** Returns a line such as "9,100 steps · best 18" for a GoalSummary. */
+/** Returns a line such as "74.1 kg · 2.1 kg to go" for a GoalSummary. */
 export function describeProgress(goal, weightUnit) {
-  const { type, target, todayValue, weeklyCount, weekMetCount, bestStreak } = goal;
+  const { type, target, todayValue, weeklyCount, weekMetCount } = goal;
   const isWeekly = goal.frequency === 'weekly';
   const hasRemainingWeight = type === 'weight' && todayValue !== undefined && !goal.isMetToday;
 
@@ -50,7 +50,6 @@ export function describeProgress(goal, weightUnit) {
         amount: formatGoalAmount(type, Math.abs(todayValue - target), weightUnit),
       }),
     isWeekly && t('goals.progress.week', { metCount: weekMetCount, weeklyCount }),
-    bestStreak > 0 && t('goals.progress.best', { count: bestStreak }),
   ]
     .filter(Boolean)
     .join(' · ');
