@@ -1,5 +1,5 @@
 import { ApiError, HTTP_STATUS } from '@morrow/functions/domain/ApiError';
-import { uploadMedia } from './uploadMedia';
+import { uploadMedia } from './mediaRequests';
 
 const REFUSAL_CODES = ['permission-denied', 'unauthenticated', 'invalid-argument'];
 

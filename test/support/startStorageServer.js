@@ -1,6 +1,19 @@
-import { CRC32C } from '@google-cloud/storage';
 import express from 'express';
 import { startHttpServer } from './startHttpServer.mjs';
+
+const CRC32C_POLYNOMIAL = 0x82f63b78;
+
+/** Returns the base64 checksum with which the client verifies an upload. */
+function computeCrc32c(bytes) {
+  let crc = ~0;
+  for (const byte of bytes) {
+    crc ^= byte;
+    for (let bit = 0; bit < 8; bit += 1) crc = (crc >>> 1) ^ (crc & 1 ? CRC32C_POLYNOMIAL : 0);
+  }
+  const checksum = Buffer.alloc(4);
+  checksum.writeInt32BE(~crc);
+  return checksum.toString('base64');
+}
 
 /** Returns the file in a multipart/related upload, whose first part is the object's metadata. */
 function parseUpload(request) {
@@ -16,9 +29,7 @@ export function startStorageServer({ location }) {
 
   function describeObject(name) {
     const { bytes, contentType } = files.get(name);
-    const checksum = new CRC32C();
-    checksum.update(bytes);
-    return { name, contentType, size: String(bytes.length), crc32c: checksum.toString() };
+    return { name, contentType, size: String(bytes.length), crc32c: computeCrc32c(bytes) };
   }
 
   const server = express()

@@ -28,7 +28,8 @@ export function EntryPhoto({ mediaPath, isExpanded = false }) {
     return (
       <Image
         source={{ uri }}
-        alt={t('journal.kinds.photo')}
+        accessible
+        accessibilityLabel={t('journal.kinds.photo')}
         recyclingKey={mediaPath}
         contentFit={isExpanded ? 'contain' : 'cover'}
         // A disk cache would keep the photo after its entry or account is deleted.

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CheckInEntry } from '@/features/checkin/components/CheckInEntry';
 import { ReplyContextLink } from '@/features/memory/components/ReplyContextLink';
 import { CrisisHelpCard } from '@/features/safety/components/CrisisHelpCard';
+import { SuggestionCards } from '@/features/suggestions/components/SuggestionCards';
 import { FadeInView, Typography } from '@/shared/components';
 import { applyOpacity, colors, spacing } from '@/shared/theme';
 import { CoachBubble } from './CoachBubble';
@@ -49,6 +50,7 @@ export const EntryRow = memo(function EntryRow({ entry, isFocused, onOpenMenu })
         </Typography>
       )}
       {isReply && <ReplyContextLink reply={entry} />}
+      {isReply && <SuggestionCards reply={entry} />}
       {isAwaitingReply && <ReplyProgress entry={entry} />}
       {entry.isCrisis && (isReply || isAwaitingReply) && <CrisisHelpCard />}
     </FadeInView>

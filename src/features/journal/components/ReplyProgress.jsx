@@ -16,9 +16,11 @@ export function ReplyProgress({ entry }) {
   const session = useSession();
   const isOnline = useIsOnline();
   const request = useReplyRequests((requests) => requests[entry.id]);
+  const isRequesting = request && !request.failureCode;
 
   if (request?.text) return <CoachBubble text={request.text} />;
-  if (request && !request.failureCode) {
+  // An edited entry usually keeps its reply, so no reply is announced for it.
+  if (isRequesting && !entry.editedAt) {
     return (
       <FadeInView>
         <CoachBubble>
@@ -29,7 +31,7 @@ export function ReplyProgress({ entry }) {
       </FadeInView>
     );
   }
-  if (entry.status === 'failed' || (request && isOnline)) {
+  if (!isRequesting && (entry.status === 'failed' || (request && isOnline))) {
     return (
       <Notice
         message={getErrorText(request?.failureCode ?? entry.failureCode)}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/shared/components';
-import { colors, containerPresets, radius } from '@/shared/theme';
+import { colors, containerPresets } from '@/shared/theme';
 import { AudioPlayer } from './AudioPlayer';
 import { EntryPhoto } from './EntryPhoto';
 import { EntryTouchable } from './EntryTouchable';
@@ -51,18 +51,14 @@ export function UserBubble({ entry, onOpenMenu }) {
   );
 }
 
-const { paddingHorizontal, paddingVertical } = containerPresets.bubble;
+// A photo reaches the edges of the bubble, so only the content below it is padded and filled.
+const { paddingHorizontal, paddingVertical, backgroundColor, ...bubbleFrame } =
+  containerPresets.userBubble;
 
 const styles = StyleSheet.create({
-  bubble: {
-    alignSelf: 'flex-end',
-    maxWidth: '88%',
-    borderRadius: radius.bubble,
-    borderTopRightRadius: radius.tail,
-    overflow: 'hidden',
-  },
+  bubble: { ...bubbleFrame, overflow: 'hidden' },
   mediaBubble: { width: 280 },
-  content: { backgroundColor: colors.textPrimary },
+  content: { backgroundColor },
   thumbnail: { backgroundColor: colors.raised },
   player: { paddingBottom: 0 },
   text: { paddingHorizontal, paddingVertical },

@@ -1,4 +1,5 @@
 import { useServices } from '@/services/ServicesContext';
+import { downloadMedia } from '@/storage/mediaRequests';
 import { useSession } from '@/storage/SessionContext';
 
 /** Returns a function that resolves to a local URI of `mediaPath`, downloading the file if needed. */
@@ -10,12 +11,7 @@ export function useMediaFile(mediaPath) {
     const localUri = await mediaFiles.getFileUri(uid, mediaPath);
     if (localUri) return localUri;
 
-    const buffer = await api.sendRequest(
-      `getMedia?path=${encodeURIComponent(mediaPath)}`,
-      { method: 'GET' },
-      (response) => response.arrayBuffer(),
-    );
-    await mediaFiles.saveBytes(uid, mediaPath, new Uint8Array(buffer));
+    await mediaFiles.saveBytes(uid, mediaPath, await downloadMedia(api, mediaPath));
     return mediaFiles.getFileUri(uid, mediaPath);
   };
 }

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/services/ServicesContext';
+import { uploadMedia } from '@/storage/mediaRequests';
 import { useSession } from '@/storage/SessionContext';
-import { uploadMedia } from '@/storage/uploadMedia';
 import { getMediaPath } from '@morrow/functions/domain/media';
 import { useVoiceDrafts } from './useVoiceDrafts';
 

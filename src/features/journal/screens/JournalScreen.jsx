@@ -12,14 +12,14 @@ import { useThread } from '../hooks/useThread';
 
 export function JournalScreen() {
   const thread = useThread();
-  const listRef = useRef(null);
+  const threadRef = useRef(null);
   const inputRef = useRef(null);
 
   return (
     <Screen hasTabBar isScrollable={false} header={<JournalHeader />}>
       <View style={containerPresets.fill}>
         {thread.entries.length > 0 ? (
-          <LatestThread thread={thread} listRef={listRef} />
+          <LatestThread thread={thread} ref={threadRef} />
         ) : (
           <ThreadBoundary query={thread}>
             <EmptyThread onSelectStarter={() => inputRef.current?.focus()} />
@@ -27,7 +27,7 @@ export function JournalScreen() {
         )}
       </View>
       <OfflineNote />
-      <Composer inputRef={inputRef} onSend={() => listRef.current?.scrollToEnd()} />
+      <Composer inputRef={inputRef} onSend={() => threadRef.current?.scrollToEnd()} />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 
 /**
@@ -24,7 +25,8 @@ export async function requestReply({ api, cache }, entryId) {
       setRequest(entryId, { text });
     });
     cache.commitChanges(changes);
-    setRequest(entryId, null);
+    // Runs after the cache's observers, so the streamed text stays until the stored reply renders.
+    notifyManager.schedule(() => setRequest(entryId, null));
   } catch (error) {
     setRequest(entryId, { failureCode: error.code });
   }
