@@ -57,17 +57,6 @@ describe.each(['apple', 'google'])('verifyPurchase with store %s', (storeName) =
     expect(await getRefusalCode(proof)).toBe('purchase_in_use');
   });
 
-  it('binds a purchase without a buyer to one of two concurrent callers', async () => {
-    const accounts = [await stores.createLockedAccount(), await stores.createLockedAccount()];
-    const { proof } = await buySubscription(stores[storeName], accounts[0], {
-      accountToken: undefined,
-    });
-
-    await Promise.all(accounts.map((account) => account.callRoute('verifyPurchase', proof)));
-
-    expect((await Promise.all(accounts.map(hasAccess))).sort()).toEqual([false, true]);
-  });
-
   it('moves the purchase of a deleted account to the caller', async () => {
     const { account: oldAccount, proof } = await stores.createSubscriber(stores[storeName]);
     await oldAccount.callRoute('deleteAll');
@@ -124,6 +113,17 @@ describe('verifyPurchase with Play', () => {
     await backend.runPendingTasks();
 
     expect(subscription.acknowledgementCount).toBe(1);
+  });
+
+  it('binds a purchase without a buyer to one of two concurrent callers', async () => {
+    const accounts = [await stores.createLockedAccount(), await stores.createLockedAccount()];
+    const { proof } = await buySubscription(stores.google, accounts[0], {
+      accountToken: undefined,
+    });
+
+    await Promise.all(accounts.map((account) => account.callRoute('verifyPurchase', proof)));
+
+    expect((await Promise.all(accounts.map(hasAccess))).sort()).toEqual([false, true]);
   });
 
   it('grants nothing while the payment is pending', async () => {

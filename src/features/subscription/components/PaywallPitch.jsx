@@ -7,6 +7,8 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListRow, Typography } from '@/shared/components';
+import { usePushPermission } from '@/shared/hooks/usePushPermission';
+import { useUser } from '@/shared/hooks/useUser';
 import { colors, spacing } from '@/shared/theme';
 
 const TRIAL_ROWS = [
@@ -15,31 +17,37 @@ const TRIAL_ROWS = [
   { textKey: 'trialSteps.end', icon: CalendarCheck, color: colors.sleep },
 ];
 
-const RENEWAL_ROWS = [
+const BENEFIT_ROWS = [
   { textKey: 'benefits.journal', icon: MessageCircle, color: colors.accent },
   { textKey: 'benefits.insights', icon: ChartSpline, color: colors.mood },
   { textKey: 'benefits.alarm', icon: AlarmClock, color: colors.sleep },
 ];
 
+/** A `notice` replaces the rows, so that the plans stay in view. */
 export function PaywallPitch({ hasTrial, notice }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'subscription.paywall' });
+  const { permission } = usePushPermission();
+  // Selects the `_muted` text of the step that promises a reminder.
+  const context = permission === 'granted' ? undefined : 'muted';
+  const rows = hasTrial ? TRIAL_ROWS : BENEFIT_ROWS;
+  const paidTitleKey = useUser().subscriptionState === 'none' ? 'subscribeTitle' : 'renewTitle';
 
   return (
     <View style={styles.pitch}>
       <Typography role="heading" preset="title" isCentered style={styles.title}>
-        {t(hasTrial ? 'trialTitle' : 'renewTitle')}
+        {t(hasTrial ? 'trialTitle' : paidTitleKey)}
       </Typography>
-      {notice}
-      {(hasTrial ? TRIAL_ROWS : RENEWAL_ROWS).map(({ textKey, icon, color }) => (
-        <ListRow
-          key={textKey}
-          isFlush
-          icon={icon}
-          color={color}
-          title={t(`${textKey}.title`)}
-          subtitle={t(`${textKey}.subtitle`)}
-        />
-      ))}
+      {notice ??
+        rows.map(({ textKey, icon, color }) => (
+          <ListRow
+            key={textKey}
+            isFlush
+            icon={icon}
+            color={color}
+            title={t(`${textKey}.title`)}
+            subtitle={t(`${textKey}.subtitle`, { context })}
+          />
+        ))}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '@/features/legal/components/LegalLinks';
 import { Button, Notice, Skeleton, Typography } from '@/shared/components';
+import { useUser } from '@/shared/hooks/useUser';
 import { LockReasonNotice } from '../components/LockReasonNotice';
 import { PaywallFrame } from '../components/PaywallFrame';
 import { PaywallPitch } from '../components/PaywallPitch';
@@ -9,10 +10,12 @@ import { PurchaseNotice } from '../components/PurchaseNotice';
 import { usePlans } from '../hooks/usePlans';
 import { usePurchase } from '../hooks/usePurchase';
 import { useSubscriptionCheck } from '../hooks/useSubscriptionCheck';
+import { getLockReason } from '../utils/getLockReason';
 import { formatPlanPrice } from '../utils/plans';
 
 export function PaywallScreen() {
   const { t } = useTranslation();
+  const user = useUser();
   const check = useSubscriptionCheck();
   const { plansQuery, plans, selectedPlan, selectPlan } = usePlans();
   const { purchase, restore } = usePurchase();
@@ -25,12 +28,13 @@ export function PaywallScreen() {
         <Typography preset="lead" isCentered>
           {t('subscription.paywall.checking')}
         </Typography>
-        <Skeleton heights={[210, 76, 76]} />
+        <Skeleton heights={[252, 76, 76, 56]} />
       </PaywallFrame>
     );
   }
 
   const hasTrial = selectedPlan?.isTrialEligible ?? false;
+  const lockReason = getLockReason(user, check);
   const isBusy = purchase.isPending || restore.isPending;
   const terms =
     selectedPlan &&
@@ -64,7 +68,12 @@ export function PaywallScreen() {
 
   return (
     <PaywallFrame action={restoreButton} footer={footer}>
-      <PaywallPitch hasTrial={hasTrial} notice={<LockReasonNotice check={check} />} />
+      <PaywallPitch
+        hasTrial={hasTrial}
+        notice={
+          lockReason && <LockReasonNotice reason={lockReason} onRetry={() => check.refetch()} />
+        }
+      />
       {selectedPlan ? (
         <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={selectPlan} />
       ) : (
