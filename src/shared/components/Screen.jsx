@@ -1,7 +1,28 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, containerPresets, spacing } from '@/shared/theme';
+
+function StickyFooter({ onLayout, children }) {
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      onLayout={onLayout}
+      style={[styles.footer, isKeyboardVisible && styles.opaque]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
+}
 
 /**
  * The frame of every screen: a fixed `header`, the content, and a `footer` that stays above the
@@ -17,32 +38,40 @@ export function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
   const safeAreaStyle = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={[containerPresets.fill, styles.opaque]}>
       {backdrop}
       <View style={[containerPresets.fill, safeAreaStyle]}>
         {header}
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + spacing.xxxl}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
-          <View style={containerPresets.fill}>{children}</View>
+          <KeyboardAvoidingView behavior="padding" style={containerPresets.fill}>
+            {children}
+          </KeyboardAvoidingView>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <StickyFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer}
+          </StickyFooter>
+        )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.screen },
+  opaque: { backgroundColor: colors.screen },
   content: {
     flexGrow: 1,
     gap: spacing.md,

@@ -9,16 +9,25 @@ export const TextInputContext = createContext({ Input: TextInput });
 
 /**
  * A labelled input with its `error` below it. `lengthLimit` shows a counter and never truncates
- * pasted text, so the form must refuse a longer value.
+ * pasted text, so the form must refuse a longer value. `isCard` puts the label inside the frame.
  */
-export function TextField({ label, value, error, hint, suffix, lengthLimit, ...inputProps }) {
+export function TextField({
+  label,
+  value,
+  error,
+  hint,
+  suffix,
+  lengthLimit,
+  isCard = false,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const { Input } = use(TextInputContext);
   const excessLength = value.length - (lengthLimit ?? Infinity);
   const errorText = excessLength > 0 ? t('common.tooLong', { count: excessLength }) : error;
 
   return (
-    <View style={styles.field}>
+    <View style={isCard ? [styles.card, errorText && styles.invalidFrame] : styles.field}>
       <View style={containerPresets.row}>
         <Typography preset="label" style={containerPresets.fill}>
           {label}
@@ -29,7 +38,9 @@ export function TextField({ label, value, error, hint, suffix, lengthLimit, ...i
           </Typography>
         )}
       </View>
-      <View style={[styles.frame, errorText && styles.invalidFrame]}>
+      <View
+        style={isCard ? containerPresets.row : [styles.frame, errorText && styles.invalidFrame]}
+      >
         <Input
           aria-label={label}
           value={value}
@@ -37,7 +48,11 @@ export function TextField({ label, value, error, hint, suffix, lengthLimit, ...i
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textSubtle}
           selectionColor={colors.accent}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multilineInput,
+            isCard && styles.cardInput,
+          ]}
           {...inputProps}
         />
         {suffix && (
@@ -74,5 +89,7 @@ const styles = StyleSheet.create({
     color: colors.textPrimary,
   },
   multilineInput: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+  card: { ...containerPresets.card, gap: spacing.sm, padding: spacing.lg },
+  cardInput: { minHeight: 48, padding: 0 },
   suffix: { paddingRight: 14 },
 });

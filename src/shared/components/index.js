@@ -7,12 +7,14 @@ export { ConfirmationHost, confirmDiscard, requestConfirmation } from './Confirm
 export { ErrorBoundary } from './ErrorBoundary';
 export { FadeInView } from './FadeInView';
 export { FigureRow } from './FigureRow';
+export { FormTextField } from './FormTextField';
 export { IconButton } from './IconButton';
 export { IconDisc } from './IconDisc';
 export { LabeledSwitch } from './LabeledSwitch';
 export { ListGroup } from './ListGroup';
 export { ListRow } from './ListRow';
 export { MessageView } from './MessageView';
+export { MonthGrid } from './MonthGrid';
 export { NavigationBar } from './NavigationBar';
 export { Notice } from './Notice';
 export { PageHeading } from './PageHeading';
