@@ -43,8 +43,8 @@ export function DateCell({ date, doneItems = [], isSelected, isToday, isMuted, o
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', gap: 3, height: sizes.touchTarget },
-  disc: { ...containerPresets.centered, width: 32, height: 32, borderRadius: radius.full },
+  cell: { alignItems: 'center', gap: 1, height: sizes.touchTarget },
+  disc: { ...containerPresets.centered, width: 30, height: 30, borderRadius: radius.full },
   today: { borderWidth: 1.5, borderColor: colors.textPrimary },
   selected: { backgroundColor: colors.textPrimary },
   dots: { flexDirection: 'row', gap: 3 },

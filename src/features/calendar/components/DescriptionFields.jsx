@@ -1,6 +1,7 @@
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl, TextField } from '@/shared/components';
+import { SegmentedControl } from '@/shared/components';
+import { FormTextField } from '@/shared/components/FormTextField';
 import { MAX_DOSE_LENGTH, MAX_ITEM_NAME_LENGTH } from '@morrow/functions/domain/calendarItems';
 import { validateName } from '../utils/itemFormValues';
 import { ITEM_STYLES } from '../utils/itemStyles';
@@ -14,26 +15,6 @@ export function DescriptionFields({ control }) {
     label: t(`calendar.kinds.${value}`),
   }));
 
-  const renderTextField = ({ name, placeholder, ...rules }) => (
-    <Controller
-      control={control}
-      name={name}
-      rules={rules}
-      render={({ field, fieldState }) => (
-        <TextField
-          ref={field.ref}
-          label={t(`calendar.form.${name}`)}
-          placeholder={placeholder}
-          lengthLimit={rules.maxLength}
-          returnKeyType="done"
-          error={fieldState.error?.message}
-          value={field.value}
-          onChangeText={field.onChange}
-        />
-      )}
-    />
-  );
-
   return (
     <>
       <SegmentedControl
@@ -42,18 +23,25 @@ export function DescriptionFields({ control }) {
         value={kind.value}
         onChange={kind.onChange}
       />
-      {renderTextField({
-        name: 'name',
-        placeholder: t(`calendar.form.namePlaceholders.${kind.value}`),
-        maxLength: MAX_ITEM_NAME_LENGTH,
-        validate: validateName,
-      })}
-      {kind.value === 'supplement' &&
-        renderTextField({
-          name: 'dose',
-          placeholder: t('calendar.form.dosePlaceholder'),
-          maxLength: MAX_DOSE_LENGTH,
-        })}
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('calendar.form.name')}
+        placeholder={t(`calendar.form.namePlaceholders.${kind.value}`)}
+        lengthLimit={MAX_ITEM_NAME_LENGTH}
+        validate={validateName}
+        returnKeyType="done"
+      />
+      {kind.value === 'supplement' && (
+        <FormTextField
+          control={control}
+          name="dose"
+          label={t('calendar.form.dose')}
+          placeholder={t('calendar.form.dosePlaceholder')}
+          lengthLimit={MAX_DOSE_LENGTH}
+          returnKeyType="done"
+        />
+      )}
     </>
   );
 }

@@ -72,7 +72,7 @@ export function CalendarScreen({ navigation }) {
         query={checksQuery.status === 'loading' ? checksQuery : itemsQuery}
         skeleton={<Skeleton heights={[140, 70]} />}
       >
-        {checksQuery.status !== 'ready' && (
+        {checksQuery.status !== 'ready' && !isFuture && (
           <Notice
             message={t(`calendar.checksUnavailable.${checksQuery.status}`)}
             actionLabel={t('common.retry')}

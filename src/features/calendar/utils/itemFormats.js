@@ -7,7 +7,7 @@ function joinDetails(details) {
   return details.filter(Boolean).join(' · ');
 }
 
-function formatWeekdays(daysOfWeek) {
+export function formatWeekdays(daysOfWeek) {
   if (daysOfWeek.length === WEEKDAYS.length) return t('calendar.schedule.daily');
   return WEEKDAYS.filter((weekday) => daysOfWeek.includes(weekday))
     .map((weekday) => moment.weekdaysShort(weekday))
@@ -19,16 +19,16 @@ export function formatItemDetails({ time, dose, kind }) {
   return joinDetails([time && formatClockTime(time), dose ?? t(`calendar.kinds.${kind}`)]);
 }
 
-/** Formats `item` as "21:30 · 300 mg · Mon, Thu · Until 3 March 2027". */
+/** Formats `item` as "21:30 · 300 mg · Mon, Thu", with its dates on a second line. */
 export function formatItemSchedule(item, today) {
   const { daysOfWeek, startDate, endDate } = item;
   const formatFullDate = (date) => formatDate(date, 'dayMonthYear');
-  if (startDate === endDate) return joinDetails([formatItemDetails(item), formatFullDate(endDate)]);
+  if (startDate === endDate) return `${formatItemDetails(item)}\n${formatFullDate(endDate)}`;
 
-  return joinDetails([
-    formatItemDetails(item),
-    formatWeekdays(daysOfWeek),
+  const details = joinDetails([formatItemDetails(item), formatWeekdays(daysOfWeek)]);
+  const dateRange = joinDetails([
     startDate > today && t('calendar.schedule.from', { date: formatFullDate(startDate) }),
     endDate && t('calendar.schedule.until', { date: formatFullDate(endDate) }),
   ]);
+  return dateRange ? `${details}\n${dateRange}` : details;
 }

@@ -38,7 +38,7 @@ export function RatingField({ control, metric }) {
           </Touchable>
         ) : (
           <Typography aria-hidden preset="secondary">
-            {word}
+            {t('checkin.sliderHint')}
           </Typography>
         )}
       </View>
