@@ -4,7 +4,7 @@ export const METRIC_NAMES = {
   mood: 'mood',
   energy: 'energy',
   sleepMinutes: 'sleep',
-  steps: 'steps',
+  steps: 'step count',
   hrvMs: 'HRV',
 };
 

@@ -33,6 +33,6 @@ export function writeHeadline(candidates, week) {
   const { subject: metric, isImprovement } = leadingAverage;
   const weekCount = countRecordWeeks(metric, week);
   return weekCount >= MIN_RECORD_WEEK_COUNT
-    ? `Your best week for ${METRIC_NAMES[metric]} in ${weekCount} weeks`
+    ? `Your best ${METRIC_NAMES[metric]} in ${weekCount} weeks`
     : CHANGE_HEADLINES[metric][isImprovement ? 'up' : 'down'];
 }
