@@ -1,4 +1,5 @@
 import { TextInput } from 'react-native';
+import { positionWheels } from './positionWheels';
 
 const PREVIEW_CSS = `
   textarea { field-sizing: content; resize: none; }
@@ -11,6 +12,7 @@ const PREVIEW_CSS = `
 export function preparePreview() {
   // @gorhom/bottom-sheet calls this method, which react-native-web has under its former name.
   TextInput.State.currentlyFocusedInput ??= TextInput.State.currentlyFocusedField;
+  positionWheels();
   document.head.append(
     Object.assign(document.createElement('style'), { textContent: PREVIEW_CSS }),
   );
