@@ -1,5 +1,6 @@
 import { extractStems } from './extractTerms.js';
 import { getFactId, hashText } from './mergeFacts.js';
+import { addDays } from '../domain/dates.js';
 import { COLLECTIONS } from '../domain/documents.js';
 import { getSearchableText } from '../domain/facts.js';
 
@@ -25,12 +26,16 @@ export function buildTombstoneChange({ id, text = '', sourceEntryIds = [] }, now
   };
 }
 
-/** What the user writes after forgetting a fact is new, so only later tombstones apply to `entry`. */
-export function loadTombstones(reader, entry) {
-  return reader.listDocuments({
+/** Resolves to the tombstones that apply to `entry`. What the user writes after one is new. */
+export async function loadTombstones(reader, { id, createdAt }) {
+  const tombstones = await reader.listDocuments({
     collection: COLLECTIONS.forgottenFacts,
-    where: [['forgottenAt', '>=', entry.createdAt]],
+    // `createdAt` comes from the device, whose clock can be up to a day ahead.
+    where: [['forgottenAt', '>=', addDays(createdAt, -1)]],
   });
+  return tombstones.filter(
+    ({ forgottenAt, sourceEntryIds }) => forgottenAt >= createdAt || sourceEntryIds.includes(id),
+  );
 }
 
 /** The model can reword a fact, so one shared term is a match in the entry that it came from. */
