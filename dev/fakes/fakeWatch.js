@@ -56,6 +56,7 @@ export function createFakeWatch() {
     const snoozedUntil = moment(now).add(SNOOZE_MIN, 'minutes').toISOString();
     return emitEvent({
       type,
+      uid: alarmState.uid,
       occurrence: type === 'snooze' ? { ...occurrence, snoozedUntil } : occurrence,
       session,
     });

@@ -11,6 +11,7 @@ import { watchBridge } from '../../modules/watch-bridge';
 
 /**
  * @typedef {object} WatchAlarmState
+ * @property {string} uid
  * @property {number} windowMin
  * @property {WatchOccurrence[]} occurrences Upcoming, ringing and snoozed occurrences, soonest
  *   first. The watch stops an occurrence that is no longer listed.
@@ -19,6 +20,7 @@ import { watchBridge } from '../../modules/watch-bridge';
 /**
  * @typedef {object} WatchEvent
  * @property {'bedtime' | 'wake' | 'snooze' | 'stop'} type
+ * @property {string} uid The state's `uid` at Bedtime. A late event may be an earlier account's.
  * @property {WatchOccurrence} occurrence
  * @property {object} session The SleepSession so far: `start`, `plannedWake` and `windowMin`,
  *   then `actualWake` and `wakeReason`, then `end`.
