@@ -1,4 +1,4 @@
-import { addDays, getWeekStart } from './dates.js';
+import { countDaysBetween, getWeekStart } from './dates.js';
 
 function listMetWeekStarts(dates, getWeeklyCount) {
   const countsByWeekStart = new Map();
@@ -14,13 +14,14 @@ function listMetWeekStarts(dates, getWeeklyCount) {
 function countConsecutivePeriods(metPeriodStarts, currentPeriodStart, periodDayCount) {
   let streak = 0;
   let bestStreak = 0;
-  let nextPeriodStart = '';
+  let latestPeriodAge = Infinity;
   for (const periodStart of metPeriodStarts) {
-    streak = periodStart === nextPeriodStart ? streak + 1 : 1;
+    const periodAge = countDaysBetween(periodStart, currentPeriodStart) / periodDayCount;
+    streak = periodAge === latestPeriodAge - 1 ? streak + 1 : 1;
     bestStreak = Math.max(bestStreak, streak);
-    nextPeriodStart = addDays(periodStart, periodDayCount);
+    latestPeriodAge = periodAge;
   }
-  return { currentStreak: nextPeriodStart >= currentPeriodStart ? streak : 0, bestStreak };
+  return { currentStreak: latestPeriodAge <= 1 ? streak : 0, bestStreak };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Section } from '@/shared/components';
-import { FormSegmentedControl } from './GoalFormControls';
+import { FormSegmentedControl } from './FormSegmentedControl';
 
 const WEEKLY_COUNTS = [1, 2, 3, 4, 5, 6, 7];
 

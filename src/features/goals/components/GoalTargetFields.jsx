@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '@/shared/components';
+import { FormTextField } from '@/shared/components/FormTextField';
 import { containerPresets, spacing } from '@/shared/theme';
-import { FormSegmentedControl, FormTextField } from './GoalFormControls';
+import { FormSegmentedControl } from './FormSegmentedControl';
 
 export function GoalTargetFields({ goalType, weightUnit }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, NavigationBar, Screen, Typography } from '@/shared/components';
+import { FormTextField } from '@/shared/components/FormTextField';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { useWeightUnit } from '@/shared/hooks/useWeightUnit';
 import { MAX_GOAL_TITLE_LENGTH } from '@morrow/functions/domain/goals';
-import { FormTextField } from '../components/GoalFormControls';
 import { GoalFrequencyFields } from '../components/GoalFrequencyFields';
 import { GoalTargetFields } from '../components/GoalTargetFields';
 import { GoalTypePicker } from '../components/GoalTypePicker';

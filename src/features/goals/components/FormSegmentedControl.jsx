@@ -1,18 +1,5 @@
 import { useController } from 'react-hook-form';
-import { SegmentedControl, TextField } from '@/shared/components';
-
-/** A TextField for the field `name` of the enclosing form. */
-export function FormTextField({ name, ...textFieldProps }) {
-  const { field, fieldState } = useController({ name });
-  return (
-    <TextField
-      value={field.value}
-      error={fieldState.error?.message}
-      onChangeText={field.onChange}
-      {...textFieldProps}
-    />
-  );
-}
+import { SegmentedControl } from '@/shared/components';
 
 /** A SegmentedControl that sets the field `name` of the enclosing form to one of `values`. */
 export function FormSegmentedControl({ name, label, values, formatValue }) {
