@@ -2,6 +2,7 @@ import { test } from './fixtures.mjs';
 import {
   buildExperimentHistory,
   buildMagnesiumHistory,
+  buildSupplementChange,
   SHUFFLED_SCHEDULE,
 } from '../support/insightFixtures.mjs';
 
@@ -27,7 +28,11 @@ test('insights with history', async ({ page, preview }) => {
   await preview.captureScreen('insights-charts-7');
   await preview.pressControl('90 days', 'radio');
   await scrollToText(page, 'Sleep · 90 days');
-  await preview.captureScreen('insights-charts-90');
+  await page.getByRole('img', { name: /^Sleep/ }).hover();
+  await page.mouse.down();
+  await page.mouse.move(100, 300, { steps: 5 });
+  await preview.captureScreen('insights-charts-90', /^\w{3} \d+ \w{3}$/);
+  await page.mouse.up();
 
   await preview.pressControl('Patterns', 'radio');
   await preview.captureScreen('insights-patterns', 'What seems to matter');
@@ -87,4 +92,22 @@ test('experiment result', async ({ backend, preview }) => {
   );
   await preview.pressControl(/^Does Magnesium/);
   await preview.captureScreen('experiment-result', 'Likely between');
+});
+
+test('two days of data', async ({ backend, preview }) => {
+  await openPatterns({ backend, preview }, buildMagnesiumHistory({ schedule: [true, false] }));
+  await preview.pressControl('Charts', 'radio');
+  await preview.captureScreen('insights-charts-first-days', 'Energy · 30 days');
+});
+
+test('a daily supplement with a long name', async ({ backend, preview }) => {
+  const name = 'Magnesium bisglycinate with vitamin B6 and taurine, slow release, evening dose';
+  await openPatterns({ backend, preview }, [
+    ...buildMagnesiumHistory({ schedule: Array(25).fill(true) }),
+    buildSupplementChange('magnesium', { name }),
+  ]);
+  await preview.captureScreen('insights-patterns-daily', 'nothing to compare it with');
+  await preview.pressControl(/^Test it/);
+  await preview.setFakeState('network', { isOnline: false });
+  await preview.captureScreen('experiment-setup-offline', 'You need a connection');
 });

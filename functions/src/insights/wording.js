@@ -33,7 +33,7 @@ function formatDuration(totalMinutes) {
 
 /** Rounds `value` to the precision at which `metric` is shown. */
 export function roundFigure(metric, value) {
-  return Number(value.toFixed(isRating(metric) ? 1 : 0));
+  return isRating(metric) ? Math.round(10 * value) / 10 : Math.round(value);
 }
 
 /** Returns "3.8", "7 h 24 min", "52 ms" or "8,420". */

@@ -9,6 +9,8 @@ import {
 } from '../statistics/laggedSamples.js';
 
 export const MIN_GROUP_SIZE = 10;
+const MIN_RELATIVE_EFFECT = 0.1;
+const FLOAT_TOLERANCE = 1e-9;
 
 function isConstant(elements, getValue) {
   return elements.every((element) => getValue(element) === getValue(elements[0]));
@@ -43,14 +45,21 @@ function testEffect(factor, sample, effect) {
   return coefficient * effect > 0 ? pValue : 1;
 }
 
-/** Compares the outcome on the factor's on and off days, at each lag that has enough of both. */
+/**
+ * Compares the outcome on the factor's on and off days, at each lag that has enough of both. An
+ * effect that is too small to report has a `pValue` of 1, so it still counts as a test.
+ */
 export function comparePair(factor, outcome, outcomeDays) {
+  const outcomeMean = mean(outcomeDays.map((day) => day.value));
+
   return listLags(factor, outcome).flatMap((lagDays) => {
     const sample = buildSample(factor.exposure, outcomeDays, lagDays);
     const groups = splitSample(sample);
     if (groups.n < MIN_GROUP_SIZE) return [];
 
     const effect = mean(groups.onValues) - mean(groups.offValues);
-    return { lagDays, effect, pValue: testEffect(factor, sample, effect), ...groups };
+    const isReportable = Math.abs(effect) / outcomeMean >= MIN_RELATIVE_EFFECT - FLOAT_TOLERANCE;
+    const pValue = isReportable ? testEffect(factor, sample, effect) : 1;
+    return { lagDays, effect, isReportable, pValue, ...groups };
   });
 }

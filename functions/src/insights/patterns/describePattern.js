@@ -1,5 +1,6 @@
+import { mean } from 'jstat';
 import { isOvernightOutcome, METRIC_BY_OUTCOME } from '../../domain/insights.js';
-import { formatFigure, METRIC_NAMES, TAG_PHRASES } from '../wording.js';
+import { formatFigure, METRIC_NAMES, roundFigure, TAG_PHRASES } from '../wording.js';
 
 const UNITS = { mood: 'points', energy: 'points', sleep: 'min', hrv: 'ms' };
 const DAY_LAG_PHRASES = ['on days with', 'the day after', 'two days after', 'three days after'];
@@ -10,10 +11,13 @@ const NIGHT_LAG_PHRASES = [
   'three nights after',
 ];
 
-function describeEffect({ variableB, effect }) {
-  const [increase, decrease] = variableB === 'sleep' ? ['longer', 'shorter'] : ['higher', 'lower'];
-  const size = formatFigure(METRIC_BY_OUTCOME[variableB], Math.abs(effect));
-  return `${size} ${effect > 0 ? increase : decrease}`;
+/** The averages are rounded first, so that the figures on the detail screen add up. */
+function describeEffect({ variableB, effect, onValues, offValues }) {
+  const metric = METRIC_BY_OUTCOME[variableB];
+  const size = Math.abs(roundFigure(metric, mean(onValues)) - roundFigure(metric, mean(offValues)));
+  return variableB === 'sleep'
+    ? `${size} min ${effect > 0 ? 'longer' : 'shorter'}`
+    : `${formatFigure(metric, size)} ${effect > 0 ? 'higher' : 'lower'}`;
 }
 
 function describeCondition({ factor, variableA, variableB, lagDays }, items) {

@@ -20,7 +20,7 @@ describe('describePattern', () => {
       ['mood', 0, -1],
     ],
     [
-      'Your sleep tends to be 1 h 5 min shorter the night after late screen time',
+      'Your sleep tends to be 65 min shorter the night after late screen time',
       { source: 'tag', keys: ['lateScreenTime'] },
       ['sleep', 1, -64.7],
     ],
@@ -40,7 +40,8 @@ describe('describePattern', () => {
       ['sleep', 0, 45],
     ],
   ])('states "%s"', (expectedStatement, factor, [variableB, lagDays, effect]) => {
-    const finding = { factor, variableA: factor.keys[0], variableB, lagDays, effect };
+    const groups = { onValues: [effect], offValues: [0] };
+    const finding = { factor, variableA: factor.keys[0], variableB, lagDays, effect, ...groups };
 
     expect(describePattern(finding, ITEMS).statement).toBe(expectedStatement);
   });

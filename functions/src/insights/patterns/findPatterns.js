@@ -1,13 +1,9 @@
-import { mean } from 'jstat';
 import { comparePair } from './comparePair.js';
 import { listFactors } from './listFactors.js';
 import { isOvernightOutcome, MIN_PATTERN_DAY_COUNT, OUTCOMES } from '../../domain/insights.js';
 import { countLoggedDays } from '../dailyRecords.js';
 import { findDiscoveryThreshold } from '../statistics/findDiscoveryThreshold.js';
 import { listOutcomeDays } from '../statistics/laggedSamples.js';
-
-const MIN_RELATIVE_EFFECT = 0.1;
-const FLOAT_TOLERANCE = 1e-9;
 
 /** Their sum bounds the share of users with no real pattern who are shown one. */
 const FALSE_DISCOVERY_RATES = { itemRatings: 0.03, tags: 0.015, other: 0.015 };
@@ -26,20 +22,18 @@ function compareAllPairs(records) {
   const factors = listFactors(records);
   return OUTCOMES.flatMap((outcome) => {
     const outcomeDays = listOutcomeDays(records, outcome);
-    const minEffect = MIN_RELATIVE_EFFECT * mean(outcomeDays.map((day) => day.value));
     return factors.map((factor) => ({
       factor,
       outcome,
-      minEffect,
       comparisons: comparePair(factor, outcome, outcomeDays),
     }));
   });
 }
 
-/** Returns the most significant lag with a large enough effect, and the smallest lag on a tie. */
-function selectBestLag({ comparisons, minEffect }) {
+/** Returns the most significant lag that is reportable, and the smallest lag on a tie. */
+function selectBestLag({ comparisons }) {
   return comparisons
-    .filter(({ effect }) => effect !== 0 && Math.abs(effect) >= minEffect - FLOAT_TOLERANCE)
+    .filter(({ isReportable }) => isReportable)
     .sort((first, second) => first.pValue - second.pValue)[0];
 }
 
@@ -51,9 +45,10 @@ function findFamilyPatterns(pairs, falseDiscoveryRate) {
     const comparison = selectBestLag(pair);
     if (!comparison) return [];
 
+    const { isReportable, ...figures } = comparison;
     const { exposure, ...factor } = pair.factor;
     return {
-      ...comparison,
+      ...figures,
       factor,
       variableA: factor.keys[0],
       variableB: pair.outcome,

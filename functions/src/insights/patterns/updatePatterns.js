@@ -71,6 +71,9 @@ export async function updatePatterns({ firestore }, { uid, now }) {
     lastPatternRun: {
       loggedDayCount: countLoggedDays(records),
       dailyItemIds: dailyItems.map(({ id }) => id),
+      significantPatternIds: patterns
+        .filter(({ isSignificant }) => isSignificant)
+        .map(({ id }) => id),
     },
   };
 

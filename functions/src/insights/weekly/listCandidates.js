@@ -1,12 +1,6 @@
-import { mean } from 'jstat';
-import { compareFigures, computeWeekAverage, filterWeek, NOTABLE_SCORE } from './weekComparison.js';
+import { compareFigures, computeWeekAverage, filterWeek } from './weekComparison.js';
 import { addDays } from '../../domain/dates.js';
-import {
-  listMetricPoints,
-  METRIC_BY_OUTCOME,
-  MIN_WEEKLY_DAY_COUNT,
-  TREND_METRICS,
-} from '../../domain/insights.js';
+import { listMetricPoints, MIN_WEEKLY_DAY_COUNT, TREND_METRICS } from '../../domain/insights.js';
 import { TAGS } from '../../domain/tags.js';
 import { countLoggedDays } from '../dailyRecords.js';
 import { formatDayCount, formatFigure, TAG_PHRASES } from '../wording.js';
@@ -89,22 +83,10 @@ function observeCounter({ subject, label, startDate = '', occurrences }, { recor
   };
 }
 
-function observePattern({ id, statement, variableB, onValues, offValues }) {
-  const formatAverage = (values) => formatFigure(METRIC_BY_OUTCOME[variableB], mean(values));
-  return {
-    subject: 'pattern',
-    patternId: id,
-    text: statement,
-    detail: `New pattern: ${formatAverage(onValues)} against ${formatAverage(offValues)}`,
-    score: 1.5 * NOTABLE_SCORE,
-  };
-}
-
 /** @returns {import('./weekComparison.js').Candidate[]} Everything that can be said of the week. */
 export function listCandidates(week) {
   return [
     ...TREND_METRICS.flatMap((metric) => observeAverage(metric, week)),
     ...listCounters(week).flatMap((counter) => observeCounter(counter, week)),
-    ...(week.newPattern ? [observePattern(week.newPattern)] : []),
   ];
 }

@@ -24,13 +24,14 @@ function countRecordWeeks(metric, { records, weekStart }) {
   return weekCount;
 }
 
-/** Names the largest change in an average. `candidates` are in descending order of score. */
-export function writeHeadline(candidates, week) {
-  const leadingAverage = candidates.find(({ subject }) => subject in CHANGE_HEADLINES);
-  if (!leadingAverage?.changeText) return 'Your week in figures';
-  if (leadingAverage.score < NOTABLE_SCORE) return 'A steady week';
+/** Names the change of the candidate with the highest score. */
+export function writeHeadline(leadingCandidate, week) {
+  if (!leadingCandidate?.changeText) return 'Your week in figures';
 
-  const { subject: metric, isImprovement } = leadingAverage;
+  const { subject: metric, score, isImprovement } = leadingCandidate;
+  if (score < NOTABLE_SCORE) return 'A steady week';
+  if (!(metric in CHANGE_HEADLINES)) return 'A change of routine';
+
   const weekCount = countRecordWeeks(metric, week);
   return weekCount >= MIN_RECORD_WEEK_COUNT
     ? `Your best ${METRIC_NAMES[metric]} in ${weekCount} weeks`

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConnectHealth } from '@/features/health/hooks/useConnectHealth';
 import {
   IconDisc,
   MessageView,
@@ -22,9 +21,11 @@ export function ChartsView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { healthLinked } = useUser();
-  const connectHealth = useConnectHealth();
   const { dailyMetrics, ...query } = useRecentMetrics();
   const [dayCount, setDayCount] = useState(30);
+  const metrics = TREND_METRICS.filter(
+    (metric) => healthLinked || dailyMetrics.some((day) => day[metric]),
+  );
 
   return (
     <QueryBoundary query={query} skeleton={<Skeleton heights={[46, 240, 240]} />}>
@@ -47,9 +48,9 @@ export function ChartsView() {
             value={dayCount}
             onChange={setDayCount}
           />
-          {TREND_METRICS.map((metric) => (
+          {metrics.map((metric) => (
             <MetricCard
-              key={metric}
+              key={`${metric}-${dayCount}`}
               metric={metric}
               dailyMetrics={dailyMetrics}
               dayCount={dayCount}
@@ -63,10 +64,10 @@ export function ChartsView() {
       )}
       {!healthLinked && (
         <Notice
-          {...METRIC_STYLES.heartRate}
-          message={t('insights.charts.connect.message')}
-          actionLabel={t('insights.charts.connect.action')}
-          onAction={connectHealth}
+          {...METRIC_STYLES.hrvMs}
+          message={t('insights.charts.needsHealth')}
+          actionLabel={t('health.connect')}
+          onAction={() => navigation.navigate('HealthStatus')}
         />
       )}
     </QueryBoundary>

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '@/shared/components';
+import { useUser } from '@/shared/hooks/useUser';
 import { colors } from '@/shared/theme';
-import { usePatterns } from '../hooks/usePatterns';
 import { SUBJECT_STYLES } from '../utils/subjectStyles';
 
 function PatternRow({ patternId, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { patterns } = usePatterns();
+  const { lastPatternRun } = useUser();
 
-  return patterns.some(({ id, isSignificant }) => id === patternId && isSignificant) ? (
+  return lastPatternRun?.significantPatternIds.includes(patternId) ? (
     <ListRow {...rowProps} onPress={() => navigation.navigate('Pattern', { patternId })} />
   ) : (
     <ListRow {...rowProps} color={colors.textSubtle} subtitle={t('insights.weekly.withdrawn')} />

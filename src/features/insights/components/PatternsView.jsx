@@ -45,6 +45,10 @@ export function PatternsView() {
   const { patterns, ...patternsQuery } = usePatterns();
   const { items, experiments, ...itemsQuery } = useCalendarItems();
   const significantPatterns = patterns.filter((pattern) => pattern.isSignificant);
+  const testedItemId = experiments.find(({ status }) => status === 'running')?.itemId;
+  const dailyItems = items.filter(
+    ({ id }) => id !== testedItemId && lastPatternRun?.dailyItemIds.includes(id),
+  );
 
   return (
     <QueryBoundary query={combineLoadStates(patternsQuery, itemsQuery)}>
@@ -62,7 +66,7 @@ export function PatternsView() {
         patterns={patterns.filter((pattern) => !pattern.isSignificant)}
         isOpenByDefault={significantPatterns.length === 0}
       />
-      <DailyItems items={items.filter(({ id }) => lastPatternRun?.dailyItemIds.includes(id))} />
+      <DailyItems items={dailyItems} />
       <ExperimentList title={t('experiments.earlier')} experiments={experiments.slice(1)} />
       <Typography preset="caption" isCentered>
         {t('insights.disclaimer')}

@@ -4,6 +4,7 @@ import { Badge, Card, Typography } from '@/shared/components';
 import { colors, containerPresets, spacing } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { addDays } from '@morrow/functions/domain/dates';
+import { MIN_WEEKLY_DAY_COUNT } from '@morrow/functions/domain/insights';
 import { ObservationRow } from './ObservationRow';
 import { SUBJECT_STYLES } from '../utils/subjectStyles';
 
@@ -24,7 +25,7 @@ export function WeeklyCard({ card: { weekStart, loggedDayCount, headline, items 
       <Typography role="heading" preset="heading">
         {headline}
       </Typography>
-      {items.length === 0 ? (
+      {loggedDayCount < MIN_WEEKLY_DAY_COUNT ? (
         <Typography preset="secondary">{t('insights.weekly.tooFewDays')}</Typography>
       ) : (
         <View style={styles.observations}>

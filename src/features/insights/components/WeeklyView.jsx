@@ -12,13 +12,11 @@ import {
   Skeleton,
 } from '@/shared/components';
 import { colors } from '@/shared/theme';
-import { combineLoadStates } from '@/storage/useDocuments';
 import { MIN_PATTERN_DAY_COUNT } from '@morrow/functions/domain/insights';
 import { MetricCard } from './MetricCard';
 import { PatternGate } from './PatternGate';
 import { WeeklyCard } from './WeeklyCard';
 import { WeeklyCardPages } from './WeeklyCardPages';
-import { usePatterns } from '../hooks/usePatterns';
 import { useRecentMetrics } from '../hooks/useRecentMetrics';
 import { useUnseenWeeklyCard } from '../hooks/useUnseenWeeklyCard';
 import { useWeeklyCards } from '../hooks/useWeeklyCards';
@@ -26,9 +24,9 @@ import { useWeeklyCards } from '../hooks/useWeeklyCards';
 export function WeeklyView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { cards, ...cardsQuery } = useWeeklyCards();
-  const { dailyMetrics, loggedDayCount, ...metricsQuery } = useRecentMetrics();
-  const query = combineLoadStates(cardsQuery, metricsQuery, usePatterns());
+  const { cards, ...query } = useWeeklyCards();
+  const { dailyMetrics, loggedDayCount, status: metricsStatus } = useRecentMetrics();
+  const isBelowGate = metricsStatus === 'ready' && loggedDayCount < MIN_PATTERN_DAY_COUNT;
   const { unseenWeekStart, markWeekSeen } = useUnseenWeeklyCard();
   const isVisible = useIsFocused() && query.status === 'ready';
 
@@ -38,7 +36,7 @@ export function WeeklyView() {
 
   return (
     <QueryBoundary query={query} skeleton={<Skeleton heights={[320, 220]} />}>
-      {loggedDayCount < MIN_PATTERN_DAY_COUNT && <PatternGate loggedDayCount={loggedDayCount} />}
+      {isBelowGate && <PatternGate loggedDayCount={loggedDayCount} />}
       {cards.length > 0 ? (
         <WeeklyCard card={cards[0]} />
       ) : (

@@ -1,4 +1,5 @@
-const MAX_PITCH = 9;
+const MAX_PITCH = 8;
+const MAX_CELL_HEIGHT = 18;
 const SHRINK_FACTOR = 0.95;
 const RADIUS_TO_PITCH_RATIO = 0.42;
 
@@ -36,8 +37,10 @@ export function layOutDots(columns, { columnWidth, rowHeight }) {
   const maxDotCount = Math.max(...cells.map((cell) => cell.dotCount));
   const getLineLength = (pitch) => Math.max(1, Math.floor(columnWidth / pitch) - 1);
 
-  let pitch = Math.min(MAX_PITCH, rowHeight);
-  while (getLineLength(pitch) * Math.floor(rowHeight / pitch) < maxDotCount) pitch *= SHRINK_FACTOR;
+  const cellHeight = Math.min(MAX_CELL_HEIGHT, rowHeight);
+  let pitch = MAX_PITCH;
+  while (getLineLength(pitch) * Math.floor(cellHeight / pitch) < maxDotCount)
+    pitch *= SHRINK_FACTOR;
 
   const dots = cells.flatMap(({ columnIndex, rowIndex, dotCount }) =>
     listOffsets(dotCount, getLineLength(pitch)).map(([offsetX, offsetY]) => ({
