@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getDeviceDate } from '@/shared/utils/device';
 import { addDays } from '@morrow/functions/domain/dates';
 import { saveGoal } from './goalFixtures';
-import { pressControl } from './setUpApp';
 
 /** Signs in to a new account that has `goals`, and opens the Goals tab. Resolves to the account. */
 export async function openGoalsTab(app, goals) {
@@ -10,7 +9,7 @@ export async function openGoalsTab(app, goals) {
   for (const goal of goals) await saveGoal(account, goal);
   app.renderApp();
   await app.signIn(account);
-  await pressControl('Goals tab');
+  fireEvent.press(await screen.findByLabelText('Goals tab'));
   await screen.findByText(goals[0]?.title ?? 'Set a goal');
   return account;
 }

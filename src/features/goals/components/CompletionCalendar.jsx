@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Touchable, Typography } from '@/shared/components';
-import { MonthGrid } from '@/shared/components/MonthGrid';
+import { MonthGrid, Touchable, Typography } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
 import { colors, containerPresets, radius, sizes } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Section } from '@/shared/components';
-import { FormTextField } from '@/shared/components/FormTextField';
+import { FormTextField, Section } from '@/shared/components';
 import { containerPresets, spacing } from '@/shared/theme';
 import { FormSegmentedControl } from './FormSegmentedControl';
 

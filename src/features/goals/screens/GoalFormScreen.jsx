@@ -1,7 +1,6 @@
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, NavigationBar, Screen, Typography } from '@/shared/components';
-import { FormTextField } from '@/shared/components/FormTextField';
+import { Button, FormTextField, NavigationBar, Screen, Typography } from '@/shared/components';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { useWeightUnit } from '@/shared/hooks/useWeightUnit';
 import { MAX_GOAL_TITLE_LENGTH } from '@morrow/functions/domain/goals';
