@@ -44,10 +44,10 @@ export function setUpDeviceClock() {
 }
 
 /** Opens an account with a daily 07:00 alarm, and waits until the system alarm is set. */
-export async function openAccountWithAlarm(app, { alarm, changes = [] } = {}) {
-  const account = await app.backend.createAccount();
-  const patch = { ...DAILY_ALARM, ...alarm };
-  await account.writeChanges([{ collection: COLLECTIONS.alarms, id: ALARM_ID, patch }, ...changes]);
+export async function openAccountWithAlarm(app, alarmFields, accountOptions) {
+  const account = await app.backend.createAccount(accountOptions);
+  const patch = { ...DAILY_ALARM, ...alarmFields };
+  await account.writeChanges([{ collection: COLLECTIONS.alarms, id: ALARM_ID, patch }]);
   app.renderApp();
   await app.signIn(account);
   await waitFor(() => expect(app.services.push.store.getState().alarmSchedule).not.toBeNull());

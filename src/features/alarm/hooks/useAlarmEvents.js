@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/services/ServicesContext';
+import { useSession } from '@/storage/SessionContext';
 import { useOccurrenceActions } from './useOccurrenceActions';
 
 /**
@@ -8,12 +9,15 @@ import { useOccurrenceActions } from './useOccurrenceActions';
  */
 export function useAlarmEvents() {
   const { push, watch, crashReporter } = useServices();
+  const { uid } = useSession();
   const { saveRecord, saveDismissal } = useOccurrenceActions();
   const [isLoaded, setIsLoaded] = useState(false);
 
-  const handleWatchEvent = useEffectEvent(({ occurrence, session }) =>
-    saveRecord(occurrence.id, { session, snoozedUntil: occurrence.snoozedUntil }),
-  );
+  const handleWatchEvent = useEffectEvent(async (event) => {
+    if (event.uid !== uid) return true;
+    const { id, snoozedUntil } = event.occurrence;
+    return saveRecord(id, { session: event.session, snoozedUntil });
+  });
 
   const loadDismissals = useEffectEvent(() =>
     push.systemAlarm
