@@ -12,21 +12,23 @@ function padNumber(number) {
   return String(number).padStart(2, '0');
 }
 
-function createItems(length, formatValue) {
-  return Array.from({ length }, (_, value) => ({ value, label: formatValue(value) }));
+function createLabels(length, formatIndex) {
+  return Array.from({ length }, (_, index) => formatIndex(index));
 }
 
-const DAY_HOURS = createItems(24, padNumber);
-const PERIOD_HOURS = createItems(HOURS_PER_PERIOD, (hour) => String(hour || HOURS_PER_PERIOD));
-const MINUTES = createItems(60, padNumber);
-const PERIODS = createItems(2, (period) => moment.localeData().meridiem(period * HOURS_PER_PERIOD));
+const DAY_HOURS = createLabels(24, padNumber);
+const PERIOD_HOURS = createLabels(HOURS_PER_PERIOD, (hour) => padNumber(hour || HOURS_PER_PERIOD));
+const MINUTES = createLabels(60, padNumber);
+const PERIODS = createLabels(2, (period) =>
+  moment.localeData().meridiem(period * HOURS_PER_PERIOD),
+);
 
 /** Picks an `HH:mm` time in the device's clock format. `label` names it for screen readers. */
 export function TimeWheel({ value, label, onChange }) {
   const { t } = useTranslation();
   const [hour, minute] = value.split(':').map(Number);
-  const hourItems = uses24HourClock() ? DAY_HOURS : PERIOD_HOURS;
-  const hourIndex = hour % hourItems.length;
+  const hourLabels = uses24HourClock() ? DAY_HOURS : PERIOD_HOURS;
+  const hourIndex = hour % hourLabels.length;
 
   function changeTime(newHour, newMinute) {
     onChange(`${padNumber(newHour)}:${padNumber(newMinute)}`);
@@ -38,7 +40,8 @@ export function TimeWheel({ value, label, onChange }) {
       <View style={styles.columns}>
         <WheelColumn
           label={t('alarm.wheel.hour', { label })}
-          items={hourItems}
+          labels={hourLabels}
+          isCyclic
           index={hourIndex}
           onChange={(index) => changeTime(hour - hourIndex + index, minute)}
         />
@@ -47,15 +50,16 @@ export function TimeWheel({ value, label, onChange }) {
         </Typography>
         <WheelColumn
           label={t('alarm.wheel.minute', { label })}
-          items={MINUTES}
+          labels={MINUTES}
+          isCyclic
           index={minute}
           onChange={(index) => changeTime(hour, index)}
         />
-        {hourItems === PERIOD_HOURS && (
+        {hourLabels === PERIOD_HOURS && (
           <WheelColumn
             label={t('alarm.wheel.period', { label })}
             preset="figure"
-            items={PERIODS}
+            labels={PERIODS}
             index={Math.floor(hour / HOURS_PER_PERIOD)}
             onChange={(index) => changeTime(index * HOURS_PER_PERIOD + hourIndex, minute)}
           />

@@ -1,31 +1,74 @@
-import WheelPicker from '@quidone/react-native-wheel-picker';
-import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import WheelPicker, { useScrollContentOffset } from '@quidone/react-native-wheel-picker';
+import { useCallback, useMemo, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { containerPresets } from '@/shared/theme';
 import { playHaptic } from '@/shared/utils/haptics';
 import { Typography } from './Typography';
 
 export const WHEEL_ITEM_HEIGHT = 64;
 
-const COLUMN_WIDTH = 76;
+const COLUMN_WIDTH = 72;
 const INDEX_STEPS = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map((name) => ({ name }));
 
-/** One wheel of `items`, each `{ value, label }` with its index as `value`. */
-export function WheelColumn({ label, items, index, preset = 'display', onChange }) {
+function WheelItem({ item, preset }) {
+  const scrollOffset = useScrollContentOffset();
+  const inputRange = [-1, 0, 1].map((distance) => (item.value + distance) * WHEEL_ITEM_HEIGHT);
+  const interpolate = (outputRange) =>
+    scrollOffset.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
+  const animatedStyle = {
+    opacity: interpolate([0.4, 1, 0.4]),
+    transform: [{ translateY: interpolate([-10, 0, 10]) }, { scale: interpolate([0.6, 1, 0.6]) }],
+  };
+
+  return (
+    <Animated.View style={[styles.item, animatedStyle]}>
+      <Typography preset={preset} allowFontScaling={false} style={styles.label}>
+        {item.label}
+      </Typography>
+    </Animated.View>
+  );
+}
+
+/**
+ * Picks an `index` of `labels`. With `isCyclic` the labels are listed twice and the wheel starts
+ * near the middle, so that it turns from the first label back to the last.
+ */
+export function WheelColumn({
+  label,
+  labels,
+  index,
+  isCyclic = false,
+  preset = 'display',
+  onChange,
+}) {
+  const { length } = labels;
+  const defaultPosition = isCyclic && index < length / 2 ? index + length : index;
+  // The wheel stays at its position while `onChange` is saved, and follows any other new `index`.
+  const [position, setPosition] = useState(defaultPosition);
+  const [previousIndex, setPreviousIndex] = useState(index);
+  if (index !== previousIndex) {
+    setPreviousIndex(index);
+    if (index !== position % length) setPosition(defaultPosition);
+  }
+
+  const items = useMemo(
+    () =>
+      (isCyclic ? [...labels, ...labels] : labels).map((text, value) => ({ value, label: text })),
+    [labels, isCyclic],
+  );
   const renderItem = useCallback(
-    ({ item }) => (
-      <View style={styles.item}>
-        <Typography preset={preset} allowFontScaling={false} style={styles.label}>
-          {item.label}
-        </Typography>
-      </View>
-    ),
+    ({ key, item }) => <WheelItem key={key} item={item} preset={preset} />,
     [preset],
   );
 
+  function handleScrollEnd({ item }) {
+    setPosition(item.value);
+    onChange(item.value % length);
+  }
+
   function handleAccessibilityAction({ nativeEvent }) {
-    onChange((index + INDEX_STEPS[nativeEvent.actionName] + items.length) % items.length);
+    onChange((index + INDEX_STEPS[nativeEvent.actionName] + length) % length);
   }
 
   return (
@@ -33,23 +76,22 @@ export function WheelColumn({ label, items, index, preset = 'display', onChange 
       accessible
       role="slider"
       aria-label={label}
-      aria-valuenow={index}
-      aria-valuetext={items[index].label}
+      aria-valuenow={position}
+      aria-valuetext={labels[index]}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.viewport}>
         <WheelPicker
-          enableScrollByTapOnItem
           data={items}
-          value={index}
+          value={position}
           width={COLUMN_WIDTH}
           itemHeight={WHEEL_ITEM_HEIGHT}
           visibleItemCount={3}
-          renderItem={renderItem}
+          renderItemContainer={renderItem}
           renderOverlay={null}
           onValueChanging={() => playHaptic('selection')}
-          onValueChanged={({ item }) => onChange(item.value)}
+          onValueChanged={handleScrollEnd}
         />
       </View>
     </View>
@@ -57,6 +99,7 @@ export function WheelColumn({ label, items, index, preset = 'display', onChange 
 }
 
 const styles = StyleSheet.create({
-  item: { ...containerPresets.fill, ...containerPresets.centered },
+  viewport: { overflow: 'hidden' },
+  item: { ...containerPresets.centered, height: WHEEL_ITEM_HEIGHT },
   label: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });
