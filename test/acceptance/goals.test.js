@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openGoalsTab, setRecentSteps } from '../support/goalActions';
 import { buildGoal } from '../support/goalFixtures';
-import { pressControl, setUpApp } from '../support/setUpApp';
+import { openTab, pressControl, setUpApp } from '../support/setUpApp';
 
 const app = setUpApp();
 
@@ -13,7 +13,7 @@ it('acceptance 6: extends a streak of 4 to 5 when 9,100 steps are synced today',
 
   setRecentSteps(app, [2000, 8000, 8400, 9900, 8100, 9100]);
   await app.restartApp();
-  await pressControl('Goals tab');
+  await openTab('Goals');
 
   expect(await screen.findByLabelText(/9,100 steps.*5-day streak/)).toBeOnTheScreen();
 });

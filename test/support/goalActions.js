@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getDeviceDate } from '@/shared/utils/device';
 import { addDays } from '@morrow/functions/domain/dates';
 import { saveGoal } from './goalFixtures';
+import { openTab } from './setUpApp';
 
 /** Signs in to a new account that has `goals`, and opens the Goals tab. Resolves to the account. */
 export async function openGoalsTab(app, goals) {
@@ -9,7 +10,7 @@ export async function openGoalsTab(app, goals) {
   for (const goal of goals) await saveGoal(account, goal);
   app.renderApp();
   await app.signIn(account);
-  fireEvent.press(await screen.findByLabelText('Goals tab'));
+  await openTab('Goals');
   await screen.findByText(goals[0]?.title ?? 'Set a goal');
   return account;
 }
