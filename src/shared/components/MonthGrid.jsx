@@ -22,9 +22,11 @@ export function MonthGrid({ month, hasFixedHeight = false, renderDate, onChangeM
   const shiftMonth = (monthCount) => onChangeMonth(addMonths(month, monthCount));
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-MIN_SWIPE_DISTANCE, MIN_SWIPE_DISTANCE])
+    .activeOffsetX([-spacing.lg, spacing.lg])
     .failOffsetY([-spacing.lg, spacing.lg])
-    .onStart(({ velocityX }) => shiftMonth(velocityX < 0 ? 1 : -1));
+    .onEnd(({ translationX }) => {
+      if (Math.abs(translationX) >= MIN_SWIPE_DISTANCE) shiftMonth(-Math.sign(translationX));
+    });
 
   return (
     <GestureDetector gesture={swipeGesture}>

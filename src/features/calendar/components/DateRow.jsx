@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { Button, ListRow, Sheet } from '@/shared/components';
-import { MonthGrid } from '@/shared/components/MonthGrid';
+import { Button, ListRow, MonthGrid, Sheet } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
 import { formatRelativeDate } from '@/shared/utils/dateFormats';
 import { getMonth } from '@morrow/functions/domain/dates';

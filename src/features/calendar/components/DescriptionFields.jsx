@@ -1,7 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SegmentedControl } from '@/shared/components';
-import { FormTextField } from '@/shared/components/FormTextField';
+import { FormTextField, SegmentedControl } from '@/shared/components';
 import { MAX_DOSE_LENGTH, MAX_ITEM_NAME_LENGTH } from '@morrow/functions/domain/calendarItems';
 import { validateName } from '../utils/itemFormValues';
 import { ITEM_STYLES } from '../utils/itemStyles';

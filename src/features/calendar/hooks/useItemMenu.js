@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/shared/components';
 import { colors } from '@/shared/theme';
 import { addDays, getMonth } from '@morrow/functions/domain/dates';
+import { isItemTestable } from '@morrow/functions/domain/experiments';
 import { useCalendarItems } from './useCalendarItems';
 import { useItemActions } from './useItemActions';
 import { useMonthChecks } from './useMonthChecks';
@@ -48,13 +49,12 @@ export function useItemMenu(item, today) {
     return [{ name: 'experiment', icon: FlaskConical, color: colors.accent, onSelect }, editAction];
   }
   return [
-    item.kind !== 'reminder' &&
-      !isStopped && {
-        name: 'test',
-        icon: FlaskConical,
-        color: colors.accent,
-        onSelect: () => navigation.navigate('ExperimentSetup', { itemId: item.id }),
-      },
+    isItemTestable(item, today) && {
+      name: 'test',
+      icon: FlaskConical,
+      color: colors.accent,
+      onSelect: () => navigation.navigate('ExperimentSetup', { itemId: item.id }),
+    },
     editAction,
     isStopped && {
       name: 'resume',

@@ -7,13 +7,13 @@ import { DayTags } from '@/features/memory/components/DayTags';
 import {
   Button,
   IconButton,
+  MonthGrid,
   Notice,
   QueryBoundary,
   Screen,
   Skeleton,
   TitleBar,
 } from '@/shared/components';
-import { MonthGrid } from '@/shared/components/MonthGrid';
 import { getMonth } from '@morrow/functions/domain/dates';
 import { DateCell } from '../components/DateCell';
 import { DayItems } from '../components/DayItems';

@@ -19,16 +19,15 @@ export function formatItemDetails({ time, dose, kind }) {
   return joinDetails([time && formatClockTime(time), dose ?? t(`calendar.kinds.${kind}`)]);
 }
 
-/** Formats `item` as "21:30 · 300 mg · Mon, Thu", with its dates on a second line. */
+/** Formats `item` as its details, above a line such as "Mon, Thu · Until 3 March". */
 export function formatItemSchedule(item, today) {
   const { daysOfWeek, startDate, endDate } = item;
-  const formatFullDate = (date) => formatDate(date, 'dayMonthYear');
-  if (startDate === endDate) return `${formatItemDetails(item)}\n${formatFullDate(endDate)}`;
-
-  const details = joinDetails([formatItemDetails(item), formatWeekdays(daysOfWeek)]);
-  const dateRange = joinDetails([
-    startDate > today && t('calendar.schedule.from', { date: formatFullDate(startDate) }),
-    endDate && t('calendar.schedule.until', { date: formatFullDate(endDate) }),
+  const formatDay = (date) =>
+    formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'dayMonthYear');
+  const recurrence = joinDetails([
+    formatWeekdays(daysOfWeek),
+    startDate > today && t('calendar.schedule.from', { date: formatDay(startDate) }),
+    endDate && t('calendar.schedule.until', { date: formatDay(endDate) }),
   ]);
-  return dateRange ? `${details}\n${dateRange}` : details;
+  return `${formatItemDetails(item)}\n${startDate === endDate ? formatDay(endDate) : recurrence}`;
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/shared/components/FormTextField';
+import { FormTextField } from '@/shared/components';
 import { MAX_TEXT_LENGTHS, RATING_METRICS } from '@morrow/functions/domain/checkIns';
 import { RatingField } from './RatingField';
 
