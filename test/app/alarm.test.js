@@ -97,6 +97,14 @@ describe('on the phone', () => {
     expect(await screen.findByText('Daily check-in')).toBeOnTheScreen();
   });
 
+  it("discards the dismissals of the phone's previous account", async () => {
+    await app.services.push.systemAlarm.dismissOccurrence(OCCURRENCE_ID);
+
+    await openAccountWithAlarm(app);
+
+    expect(getWatchOccurrence().id).toBe(OCCURRENCE_ID);
+  });
+
   it('saves an unanswered night, and turns its one-time alarm off', async () => {
     const account = await openAccountWithAlarm(app, { days: [] });
 

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '@/services/ServicesContext';
 import { useSession } from '@/storage/SessionContext';
+import { useAlarmState } from './useAlarmState';
 import { useOccurrenceActions } from './useOccurrenceActions';
 
 /**
@@ -10,6 +11,7 @@ import { useOccurrenceActions } from './useOccurrenceActions';
 export function useAlarmEvents() {
   const { push, watch, crashReporter } = useServices();
   const { uid } = useSession();
+  const { getState } = useAlarmState();
   const { saveRecord, saveDismissal } = useOccurrenceActions();
   const [isLoaded, setIsLoaded] = useState(false);
 
@@ -26,10 +28,17 @@ export function useAlarmEvents() {
       .catch(crashReporter.reportError),
   );
 
+  // On an account's first launch, whatever the system alarm holds is another account's.
+  const initializeDismissals = useEffectEvent(() =>
+    getState().alarm
+      ? loadDismissals()
+      : push.systemAlarm.clearState().catch(crashReporter.reportError),
+  );
+
   useEffect(() => watch.addEventListener((event) => handleWatchEvent(event)), [watch]);
 
   useEffect(() => {
-    loadDismissals().then(() => setIsLoaded(true));
+    initializeDismissals().then(() => setIsLoaded(true));
     return push.systemAlarm.addDismissalListener(() => loadDismissals());
   }, [push]);
 

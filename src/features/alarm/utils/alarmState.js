@@ -78,7 +78,7 @@ function pickEarliest(sessions, fields) {
  * Merges two records of one occurrence: the earliest bedtime, wake and Stop, and the latest snooze
  * unless it is stopped. Messages can therefore repeat and arrive in any order.
  */
-export function mergeRecords(firstRecord, secondRecord) {
+function mergeRecords(firstRecord, secondRecord) {
   const sessions = [firstRecord.session, secondRecord.session];
   const session = {
     ...pickEarliest(sessions, ['start', 'plannedWake', 'windowMin']),
