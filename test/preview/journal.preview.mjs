@@ -3,7 +3,13 @@ import { expect } from '@playwright/test';
 import { test } from './fixtures.mjs';
 import { storeEntries } from '../support/journalFixtures.mjs';
 
-const LONG_PRESS = { delay: 900 };
+/** Repeats the long press, because scrolling the entry into view can cancel it. */
+async function openEntryMenu(page, text) {
+  await expect(async () => {
+    await page.getByText(text).click({ delay: 900 });
+    await expect(page.getByRole('dialog')).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 30_000 });
+}
 
 async function sendText(preview, text) {
   await preview.enterText('Journal entry', text);
@@ -37,9 +43,11 @@ async function scrollUntilVisible(page, text, deltaY) {
 test('thread, photo, edit and delete', async ({ preview, backend, page }) => {
   await preview.openAccount({ historyDayCount: 30 });
   await sendText(preview, 'Foggy again. Starting zinc tonight, 15 mg.');
-  await expect.poll(() => backend.pendingTasks.map(({ name }) => name)).toContain('analyzeEntry');
-  await backend.runPendingTasks();
-  await preview.captureScreen('journal-thread', 'Add to calendar');
+  await expect(async () => {
+    await backend.runPendingTasks();
+    await expect(page.getByText(/^zinc$/i)).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  await preview.captureScreen('journal-thread');
 
   await preview.pressControl('Add a photo');
   await preview.captureScreen('journal-photo-source', 'Take a photo');
@@ -52,16 +60,15 @@ test('thread, photo, edit and delete', async ({ preview, backend, page }) => {
   await preview.pressControl('Open photo');
   await preview.captureScreen('journal-photo-viewer', /^Photo$/);
   await preview.pressControl('Back');
-  await preview.setFakeState('network', { isOnline: true });
 
-  await page.getByText('Up early for once').click(LONG_PRESS);
+  await openEntryMenu(page, /^Up early/);
   await preview.captureScreen('journal-menu', /^Edit$/);
   await preview.pressControl('Edit');
   await enterCaption(preview, 'Up at six for once.');
   await preview.captureScreen('journal-edit');
   await preview.pressControl('Save');
   await preview.waitForText('Edited');
-  await page.getByText('Up at six').first().click(LONG_PRESS);
+  await openEntryMenu(page, /^Foggy again. Starting zinc/);
   await preview.pressControl('Delete');
   await preview.captureScreen('journal-delete', 'Delete this entry?');
 });

@@ -8,12 +8,14 @@ import { Waveform } from './Waveform';
 import { formatDuration } from '../utils/recordingFormats';
 
 const COUNTDOWN_MS = 30_000;
-const SILENT_LEVELS = Array(24).fill(0);
+const BAR_COUNT = 24;
 
 /** The timer and live level of a recording. `isHeld` adds the hint for cancelling it. */
 export function RecordingBar({ durationMs, levels, isHeld }) {
   const { t } = useTranslation();
   const remainingMs = MAX_RECORDING_DURATION_MS - durationMs;
+  const barCount = isHeld ? BAR_COUNT / 2 : BAR_COUNT;
+  const recentLevels = [...Array(barCount).fill(0), ...levels].slice(-barCount);
 
   return (
     <View style={styles.bar}>
@@ -23,10 +25,7 @@ export function RecordingBar({ durationMs, levels, isHeld }) {
           ? formatDuration(durationMs)
           : t('journal.voice.remaining', { duration: formatDuration(remainingMs) })}
       </Typography>
-      <Waveform
-        levels={[...SILENT_LEVELS, ...levels].slice(-SILENT_LEVELS.length)}
-        color={colors.danger}
-      />
+      <Waveform levels={recentLevels} color={colors.danger} />
       {isHeld && (
         <View style={styles.hint}>
           <ChevronLeft size={sizes.smallIcon} color={colors.textSubtle} />

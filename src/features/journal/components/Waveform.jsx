@@ -22,7 +22,14 @@ export function Waveform({ levels, color, progress = 1 }) {
 }
 
 const styles = StyleSheet.create({
-  waveform: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, overflow: 'hidden' },
-  bar: { flex: 1, borderRadius: 2 },
+  waveform: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    overflow: 'hidden',
+  },
+  bar: { flex: 1, minWidth: 2, borderRadius: 2 },
   dimmedBar: { opacity: 0.4 },
 });
