@@ -1,4 +1,3 @@
-import { Query } from 'firebase-admin/firestore';
 import { getReplyId } from '@morrow/functions/domain/entries';
 import { loadFacts } from '@morrow/functions/memory/factStore';
 import { buildEntryBody, postEntryWithReply } from '../support/entryFixtures';
@@ -154,7 +153,8 @@ describe('searchEntries', () => {
 
   it('reads only the entries with the rarest word', async () => {
     await storeEntries(account, ['Tired, low ferritin.', ...Array(200).fill('Tired again.')]);
-    const getSpy = jest.spyOn(Query.prototype, 'get');
+    const query = backend.dependencies.firestore.collection('users').limit(1);
+    const getSpy = jest.spyOn(Object.getPrototypeOf(query), 'get');
 
     await searchEntries('tired ferritin');
 

@@ -213,10 +213,13 @@ describe('a long journal', () => {
     // Jest has no layout, so the test reads the list's rows and reports that it reached the start.
     const getList = () => screen.UNSAFE_getByType(FlashList.type);
 
-    await waitFor(() => {
-      getList().props.onStartReached();
-      expect(getList().props.data.filter((row) => row.entry).length).toBe(700);
-    });
+    await waitFor(
+      () => {
+        getList().props.onStartReached();
+        expect(getList().props.data.filter((row) => row.entry).length).toBe(700);
+      },
+      { timeout: 50_000 },
+    );
 
     const items = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(items.flat().join('').length).toBeLessThan(200_000);

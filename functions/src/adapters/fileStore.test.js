@@ -1,12 +1,12 @@
-import '../../dev/functions/setEmulatorEnvironment';
+import '../../../dev/functions/setEmulatorEnvironment';
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
-import { createFileStore } from '@morrow/functions/adapters/fileStore';
-import { createFakeFileStore } from '../../dev/functions/fakes/fakeFileStore';
-import { JPEG_BYTES } from '../support/journalFixtures.mjs';
-import { startStorageServer } from '../support/startStorageServer';
+import { createFileStore } from './fileStore.js';
+import { createFakeFileStore } from '../../../dev/functions/fakes/fakeFileStore';
+import { JPEG_BYTES } from '../../../test/support/journalFixtures.mjs';
+import { startStorageServer } from '../../../test/support/startStorageServer';
 
 const PATH = 'users/ann/photos/1.jpg';
 const OTHER_USER_PATH = 'users/anna/photos/1.jpg';
