@@ -9,6 +9,7 @@ import { buildFactChanges } from '@morrow/functions/memory/factStore';
 import { mergeFacts } from '@morrow/functions/memory/mergeFacts';
 import { selectFacts } from '@morrow/functions/memory/selectFacts';
 import { buildTagChanges } from '@morrow/functions/memory/tagChanges';
+import { createUserReader } from '@morrow/functions/store/userReader';
 import { runUserTransaction } from '@morrow/functions/store/userTransaction';
 import { buildEveningExchange } from './buildEveningExchange.js';
 import { FACTS } from './journalFacts.js';
@@ -17,6 +18,8 @@ import { mergeChanges } from './mergeChanges.js';
 import { describeSleep } from '../fakes/scriptedReply.js';
 
 const LAST_ENTRY_AGE_MS = 60_000;
+/** Keeps a commit below the emulator's message limit of 4 MiB. */
+const BATCH_SIZE = 500;
 
 function listPastExchanges(days, timeZone) {
   return days.slice(0, -1).flatMap((day, index) => {
@@ -113,7 +116,9 @@ export async function seedJournal({ firestore }, { uid, days, timeZone, now }) {
     ...listPastExchanges(days, timeZone),
     buildLastExchange({ days, timeZone, now }),
   ];
-  await runUserTransaction(firestore, uid, (_reader, { coachStyle }) =>
-    buildJournalChanges(exchanges, coachStyle),
-  );
+  const { coachStyle } = await createUserReader(firestore, uid).getDocument(COLLECTIONS.users, uid);
+  const changes = buildJournalChanges(exchanges, coachStyle);
+  for (let start = 0; start < changes.length; start += BATCH_SIZE) {
+    await runUserTransaction(firestore, uid, () => changes.slice(start, start + BATCH_SIZE));
+  }
 }

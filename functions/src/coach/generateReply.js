@@ -48,11 +48,11 @@ export async function generateReply(dependencies, { user, entry, now, sendChunk 
   }
 }
 
-/** Resolves to the reply to keep for an edited `entry`: `storedReply`, unless it is now a crisis. */
-export async function reassessReply(dependencies, { user, entry, storedReply, now }) {
+/** An edited `entry` keeps its reply, so this resolves to null unless the new text is a crisis. */
+export async function reassessReply(dependencies, { user, entry, now }) {
   if (entry.isCrisis) return CRISIS_REPLY;
 
   await recordModelCall(dependencies, { uid: user.id, now });
   const { isCrisis } = await dependencies.languageModel.assessRisk({ entry, previousEntries: [] });
-  return isCrisis ? CRISIS_REPLY : storedReply;
+  return isCrisis ? CRISIS_REPLY : null;
 }

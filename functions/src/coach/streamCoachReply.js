@@ -29,7 +29,7 @@ export function buildReplyChanges({ entry, reply, coachStyle }) {
       localDate: entry.localDate,
       author: 'coach',
       kind: 'text',
-      coachStyleAtTime: reply.coachStyleAtTime ?? coachStyle,
+      coachStyleAtTime: coachStyle,
       status: 'sent',
       replyToId: entry.id,
       isAwaitingAnalysis: !reply.isCrisis && isAnalyzable(entry),
@@ -44,6 +44,7 @@ async function attemptReply(dependencies, request) {
   const resolveReply = storedReply && !storedReply.isCrisis ? reassessReply : generateReply;
   try {
     const reply = await resolveReply(dependencies, request);
+    if (!reply) return [buildEntryChange(entry.id, { status: 'sent', failureCode: null })];
     return buildReplyChanges({ entry, reply, coachStyle: user.coachStyle });
   } catch (error) {
     dependencies.logger.warn('Reply generation failed', describeError(error));

@@ -8,7 +8,8 @@ import { COLLECTIONS } from './documents.js';
  * @property {string} category One of FACT_CATEGORIES.
  * @property {string} firstSeen
  * @property {string} lastSeen
- * @property {string[]} sourceEntryIds
+ * @property {string[]} sourceEntryIds Oldest first.
+ * @property {string[]} sourceDates The `localDate` of each of `sourceEntryIds`.
  * @property {string[]} [keywords] Words that are not in `text` and should find it.
  * @property {boolean} [isPinned]
  * @property {boolean} [isEdited] The user has changed any field.

@@ -24,6 +24,25 @@ export function getFactId(extractedFact) {
   return hashText(getMatchKey(extractedFact));
 }
 
+function listOtherSources({ sourceEntryIds, sourceDates }, entryId) {
+  return sourceEntryIds
+    .map((id, index) => ({ id, localDate: sourceDates[index] }))
+    .filter(({ id }) => id !== entryId);
+}
+
+function buildSourceFields(entries) {
+  const sortedEntries = entries.toSorted((first, second) =>
+    first.localDate.localeCompare(second.localDate),
+  );
+  const sourceDates = sortedEntries.map(({ localDate }) => localDate);
+  return {
+    sourceEntryIds: sortedEntries.map(({ id }) => id),
+    sourceDates,
+    firstSeen: sourceDates[0],
+    lastSeen: sourceDates.at(-1),
+  };
+}
+
 /**
  * Takes `entryId` out of the sources of each fact but those for which `isExempt` holds. A fact left
  * without a source is deleted, and the facts that it superseded inherit its state.
@@ -31,7 +50,7 @@ export function getFactId(extractedFact) {
 export function removeSource(facts, entryId, isExempt) {
   const updatedFacts = facts.map((fact) =>
     fact.sourceEntryIds.includes(entryId) && !isExempt(fact)
-      ? { ...fact, sourceEntryIds: fact.sourceEntryIds.filter((id) => id !== entryId) }
+      ? { ...fact, ...buildSourceFields(listOtherSources(fact, entryId)) }
       : fact,
   );
   const deletedFacts = updatedFacts.filter((fact) => fact.sourceEntryIds.length === 0);
@@ -57,23 +76,18 @@ function createFact(extractedFact, entry) {
     text,
     category,
     keywords,
-    firstSeen: entry.localDate,
-    lastSeen: entry.localDate,
-    sourceEntryIds: [entry.id],
     isPinned: isMedical,
+    ...buildSourceFields([entry]),
   };
 }
 
 function addSource(fact, entry, facts) {
-  const dates = [fact.firstSeen, fact.lastSeen, entry.localDate].sort();
   const successor = facts.find(({ id }) => id === fact.supersededById);
   const isRestated =
     !fact.sourceEntryIds.includes(entry.id) && entry.localDate >= (successor ?? fact).lastSeen;
   return {
     ...fact,
-    firstSeen: dates[0],
-    lastSeen: dates.at(-1),
-    sourceEntryIds: [...new Set([...fact.sourceEntryIds, entry.id])],
+    ...buildSourceFields([...listOtherSources(fact, entry.id), entry]),
     supersededById: isRestated ? undefined : fact.supersededById,
   };
 }

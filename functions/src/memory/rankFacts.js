@@ -14,14 +14,16 @@ const BM25_PARAMETERS = { k: 1.2, b: 0, d: 0.5 };
 
 /** Returns the BM25 score of each of `texts` for `queryText`, scaled so that the best is 1. */
 function scoreTexts(texts, queryText) {
+  const scores = texts.map(() => 0);
+  const queryTerms = [...new Set(extractTerms(queryText))];
+  if (queryTerms.length === 0) return scores;
+
   // The index serves one query, so it needs no other terms.
   const index = new MiniSearch({ fields: ['terms'], tokenize: (terms) => terms.split(' ') });
   const matchTerms = createTermMatcher(queryText);
   index.addAll(texts.map((text, id) => ({ id, terms: matchTerms(text) })));
 
-  const queryTerms = [...new Set(extractTerms(queryText))];
   const results = index.search(queryTerms.join(' '), { bm25: BM25_PARAMETERS });
-  const scores = texts.map(() => 0);
   // MiniSearch multiplies a score by the number of matching terms, which the square root offsets.
   for (const { id, score } of results) scores[id] = Math.sqrt(score / results[0].score);
   return scores;

@@ -11,6 +11,7 @@ import {
   Screen,
 } from '@/shared/components';
 import { colors, spacing } from '@/shared/theme';
+import { isCurrentFact } from '@morrow/functions/domain/facts';
 import { FactListItem } from '../components/FactListItem';
 import { MemoryHeader } from '../components/MemoryHeader';
 import { useFactFilter } from '../hooks/useFactFilter';
@@ -68,7 +69,9 @@ export function MemoryScreen({ navigation }) {
         renderItem={renderRow}
         keyExtractor={(row) => row.fact.id}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        ListHeaderComponent={<MemoryHeader factCount={facts.length} filter={filter} />}
+        ListHeaderComponent={
+          <MemoryHeader factCount={facts.filter(isCurrentFact).length} filter={filter} />
+        }
         ListFooterComponent={listFooter}
         ListFooterComponentStyle={styles.footer}
         keyboardDismissMode="on-drag"

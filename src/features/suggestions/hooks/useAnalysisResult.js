@@ -7,9 +7,9 @@ const POLL_DELAY_FACTOR = 1.4;
 const MAX_POLL_COUNT = 16;
 
 /** Copies a finished analysis into the cache. Resolves to whether it has finished. */
-async function fetchAnalysisResult({ documentClient, cache }, replyId) {
+async function fetchAnalysisResult({ fetchDocuments, cache }, replyId) {
   const target = { collection: COLLECTIONS.entries, id: replyId };
-  const [reply = null] = await documentClient.fetchDocuments(target);
+  const [reply = null] = await fetchDocuments(target);
   if (reply?.isAwaitingAnalysis) return false;
 
   cache.invalidateCollection(COLLECTIONS.memoryFacts);
