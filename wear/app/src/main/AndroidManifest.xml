@@ -10,7 +10,6 @@
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
   <uses-permission android:name="android.permission.USE_EXACT_ALARM" />
-  <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" />
   <uses-permission android:name="android.permission.VIBRATE" />
   <uses-permission android:name="android.permission.WAKE_LOCK" />
 
@@ -26,8 +25,7 @@
       android:name=".MainActivity"
       android:exported="true"
       android:launchMode="singleTop"
-      android:showWhenLocked="true"
-      android:turnScreenOn="true">
+      android:showWhenLocked="true">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
@@ -45,6 +43,8 @@
         <data android:host="*" android:path="/alarm-state" android:scheme="wear" />
       </intent-filter>
     </service>
+
+    <receiver android:name=".WakeReceiver" android:exported="false" />
 
     <receiver android:name=".InputReceiver" android:exported="false" />
 
