@@ -22,7 +22,7 @@
  * @property {string} [lastHealthSyncAt]
  * @property {string} nextPatternRunAt
  * @property {string} nextWeeklyInsightAt
- * @property {{ loggedDayCount: number, dailyItemIds: string[] }} [lastPatternRun]
+ * @property {{ loggedDayCount: number, dailyItemIds: string[], significantPatternIds: string[] }} [lastPatternRun]
  * @property {string} [deletedAt] Set when deletion starts.
  */
 

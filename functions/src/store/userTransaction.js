@@ -18,8 +18,8 @@ export async function getActiveUser(reader, uid) {
 }
 
 /**
- * Commits the changes that `buildChanges` returns in one transaction, and resolves to them. Every
- * server write of user data goes through here, so none can recreate a deleted user's documents.
+ * Commits the changes that `buildChanges` returns in one transaction, and resolves to them. It
+ * refuses a deleted user, so that no late request or task can recreate that user's documents.
  *
  * @param {(reader: ReturnType<typeof createUserReader>, user: object) => Change[] | Promise<Change[]>} buildChanges
  *   Runs again on contention, so it must have no side effects.
