@@ -44,7 +44,9 @@ export async function loadQueryCache({ storageArea, onStorageError }) {
   let latestSave = Promise.resolve();
 
   function saveQuery({ queryHash, queryKey, state }) {
-    const value = { queryKey, data: state.data, updatedAt: state.dataUpdatedAt };
+    // Only the server reads an entry's search terms, which are longer than its text.
+    const documents = Object.values(state.data).map(({ searchTerms, ...fields }) => fields);
+    const value = { queryKey, data: indexDocuments(documents), updatedAt: state.dataUpdatedAt };
     return JSON.stringify(value).length <= MAX_QUERY_LENGTH
       ? storageArea.saveItem(queryHash, value)
       : storageArea.removeItem(queryHash);
