@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { openAnalyzedAccount, openInsightsView } from '../support/insightActions';
 import { buildMagnesiumHistory, SHUFFLED_SCHEDULE } from '../support/insightFixtures.mjs';
-import { pressControl, setUpApp } from '../support/setUpApp';
+import { openTab, setUpApp } from '../support/setUpApp';
 
 const app = setUpApp();
 
@@ -11,7 +11,7 @@ it('acceptance 8: shows the empty state with a days counter below 21 days of dat
     buildMagnesiumHistory({ schedule: SHUFFLED_SCHEDULE.slice(0, 20) }),
   );
 
-  await pressControl('Insights tab');
+  await openTab('Insights');
 
   expect(
     await screen.findByText('Keep journaling — patterns appear after about 3 weeks of data'),

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openAnalyzedAccount, openInsightsView } from '../support/insightActions';
 import { buildExperimentHistory, buildMagnesiumHistory } from '../support/insightFixtures.mjs';
-import { pressControl, setUpApp } from '../support/setUpApp';
+import { openTab, pressControl, setUpApp } from '../support/setUpApp';
 
 const app = setUpApp();
 
@@ -10,7 +10,7 @@ it('points to a weekly card from the Journal until it is read', async () => {
 
   await pressControl('Your week is ready to read');
   await screen.findByText('7 days logged');
-  await pressControl('Journal tab');
+  await openTab('Journal');
 
   await waitFor(() => expect(screen.queryByText('Your week')).toBeNull());
 });
@@ -20,7 +20,7 @@ it('charts the first day of data', async () => {
 
   await openInsightsView('Charts');
 
-  expect(await screen.findByLabelText(/^Energy · 30 days: 2 on/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Energy · 7 days: 2 on/)).toBeOnTheScreen();
 });
 
 it('starts an experiment on a supplement that has nothing to compare it with', async () => {
@@ -36,6 +36,17 @@ it('starts an experiment on a supplement that has nothing to compare it with', a
   expect(
     screen.getByRole('heading', { name: 'Does Magnesium change your mood?' }),
   ).toBeOnTheScreen();
+});
+
+it('asks for the confirmation before it starts an experiment', async () => {
+  await openAnalyzedAccount(app, buildMagnesiumHistory());
+  await openInsightsView('Patterns');
+  await pressControl(/the day after Magnesium/);
+  await pressControl('Test it for 28 days');
+
+  await pressControl('Start tomorrow');
+
+  expect(await screen.findByText(/^First tick the box/)).toBeOnTheScreen();
 });
 
 it('stops an experiment while offline', async () => {

@@ -97,7 +97,7 @@ test('experiment result', async ({ backend, preview }) => {
 test('two days of data', async ({ backend, preview }) => {
   await openPatterns({ backend, preview }, buildMagnesiumHistory({ schedule: [true, false] }));
   await preview.pressControl('Charts', 'radio');
-  await preview.captureScreen('insights-charts-first-days', 'Energy · 30 days');
+  await preview.captureScreen('insights-charts-first-days', 'Energy · 7 days');
 });
 
 test('a daily supplement with a long name', async ({ backend, preview }) => {

@@ -1,4 +1,4 @@
-import { pressControl } from './setUpApp';
+import { openTab, pressControl } from './setUpApp';
 
 /** Stores `changes` in a new account, runs its insight tasks, and signs in. */
 export async function openAnalyzedAccount(app, changes) {
@@ -12,6 +12,6 @@ export async function openAnalyzedAccount(app, changes) {
 }
 
 export async function openInsightsView(name) {
-  await pressControl('Insights tab');
+  await openTab('Insights');
   await pressControl(name, 'radio');
 }

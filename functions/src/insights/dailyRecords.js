@@ -18,6 +18,15 @@ export function countLoggedDays(records) {
 }
 
 /**
+ * Returns whether `date` is in the back-dated part of `item`: the user took it then, but had neither
+ * added it nor begun to check it off.
+ */
+function isBeforeTracking({ startDate, createdAt, firstCheckDate }, date) {
+  const isBeforeFirstCheck = firstCheckDate === undefined || date < firstCheckDate;
+  return startDate <= date && date <= createdAt.slice(0, 10) && isBeforeFirstCheck;
+}
+
+/**
  * An unchecked item is off only on a date on which the user recorded something. Health values
  * arrive without the user, so they do not count.
  *
@@ -27,6 +36,11 @@ export function buildDailyRecords({ items, logsByDate, samplesByDate, checksByDa
   const metricsByDate = Object.fromEntries(
     joinDailyMetrics({ logsByDate, samplesByDate }).map((metrics) => [metrics.date, metrics]),
   );
+  const checkDates = Object.keys(checksByDate).sort();
+  const trackedItems = items.map((item) => ({
+    ...item,
+    firstCheckDate: checkDates.find((date) => checksByDate[date][item.id]),
+  }));
 
   return Object.keys({ ...metricsByDate, ...checksByDate, ...tagsByDate })
     .sort()
@@ -34,7 +48,9 @@ export function buildDailyRecords({ items, logsByDate, samplesByDate, checksByDa
       const checks = checksByDate[date];
       const tags = resolveDayTags(tagsByDate[date]);
       const isRecorded = date in logsByDate || checks || Object.keys(tags).length > 0;
-      const factors = isRecorded ? items.map(({ id }) => [id, checks?.[id]?.done === true]) : [];
+      const factors = trackedItems
+        .filter((item) => isRecorded && !isBeforeTracking(item, date))
+        .map(({ id }) => [id, checks?.[id]?.done === true]);
       return { ...metricsByDate[date], date, factors: Object.fromEntries(factors), tags };
     });
 }

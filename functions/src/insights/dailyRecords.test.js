@@ -1,10 +1,13 @@
 import { buildDailyRecords, countLoggedDays } from './dailyRecords.js';
 
 const DATE = '2027-01-04';
+const ITEM = { id: 'magnesium', startDate: '2027-01-01', createdAt: '2027-01-01T09:00:00.000Z' };
+const BACK_DATED_ITEM = { ...ITEM, createdAt: '2027-01-10T09:00:00.000Z' };
 
 function buildRecord(sources) {
   const emptySources = { logsByDate: {}, samplesByDate: {}, checksByDate: {}, tagsByDate: {} };
-  return buildDailyRecords({ items: [{ id: 'magnesium' }], ...emptySources, ...sources })[0];
+  const records = buildDailyRecords({ items: [ITEM], ...emptySources, ...sources });
+  return records.find(({ date }) => date === DATE);
 }
 
 describe('buildDailyRecords', () => {
@@ -20,6 +23,22 @@ describe('buildDailyRecords', () => {
     expect(buildRecord({ samplesByDate: { [DATE]: { steps: { value: 9100 } } } }).factors).toEqual(
       {},
     );
+  });
+
+  it('leaves a back-dated item unknown before it was added', () => {
+    const record = buildRecord({ items: [BACK_DATED_ITEM], logsByDate: { [DATE]: { mood: 3 } } });
+
+    expect(record.factors).toEqual({});
+  });
+
+  it('makes a back-dated item off after the first check that the user filled in', () => {
+    const record = buildRecord({
+      items: [BACK_DATED_ITEM],
+      logsByDate: { [DATE]: { mood: 3 } },
+      checksByDate: { '2027-01-03': { magnesium: { done: true } } },
+    });
+
+    expect(record.factors).toEqual({ magnesium: false });
   });
 });
 

@@ -5,8 +5,8 @@ import { countLoggedDays } from '../dailyRecords.js';
 import { findDiscoveryThreshold } from '../statistics/findDiscoveryThreshold.js';
 import { listOutcomeDays } from '../statistics/laggedSamples.js';
 
-/** Their sum bounds the share of users with no real pattern who are shown one. */
-const FALSE_DISCOVERY_RATES = { itemRatings: 0.03, tags: 0.015, other: 0.015 };
+/** Their sum approximates the share of users with no real pattern who are shown one. */
+const FALSE_DISCOVERY_RATES = { itemRatings: 0.036, tags: 0.01, other: 0.01 };
 
 function getTestFamily({ source }, outcome) {
   if (source === 'tag') return 'tags';

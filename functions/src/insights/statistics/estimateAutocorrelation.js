@@ -3,7 +3,7 @@ import { splitSample } from './laggedSamples.js';
 
 /** Daily ratings and health values typically correlate about this much with the day before. */
 export const TYPICAL_AUTOCORRELATION = 0.3;
-const PRIOR_WEIGHT_DAYS = 20;
+const PRIOR_WEIGHT_DAYS = 60;
 const MAX_AUTOCORRELATION = 0.9;
 
 function computeResiduals(sample) {
@@ -12,7 +12,10 @@ function computeResiduals(sample) {
   return sample.map((day) => day.value - (day.isOn ? onMean : offMean));
 }
 
-/** Returns the lag-1 autocorrelation of the residuals from the two group means. */
+/**
+ * Returns the lag-1 autocorrelation of the residuals from the two group means. A few weeks give a
+ * noisy estimate, so it is shrunk towards the typical value.
+ */
 export function estimateAutocorrelation(sample) {
   const residuals = computeResiduals(sample);
   const variance = sumsqrd(residuals) / sample.length;
@@ -24,6 +27,5 @@ export function estimateAutocorrelation(sample) {
   const shrunkEstimate =
     (sum(adjacentProducts) + PRIOR_WEIGHT_DAYS * TYPICAL_AUTOCORRELATION) /
     (adjacentProducts.length + PRIOR_WEIGHT_DAYS);
-  const smallSampleBias = (1 + 3 * shrunkEstimate) / sample.length;
-  return Math.min(MAX_AUTOCORRELATION, Math.max(0, shrunkEstimate + smallSampleBias));
+  return Math.min(MAX_AUTOCORRELATION, Math.max(0, shrunkEstimate));
 }

@@ -26,7 +26,8 @@ function countRecordWeeks(metric, { records, weekStart }) {
 
 /** Names the change of the candidate with the highest score. */
 export function writeHeadline(leadingCandidate, week) {
-  if (!leadingCandidate?.changeText) return 'Your week in figures';
+  if (!leadingCandidate) return 'Nothing stood out this week';
+  if (!leadingCandidate.changeText) return 'Your week in figures';
 
   const { subject: metric, score, isImprovement } = leadingCandidate;
   if (score < NOTABLE_SCORE) return 'A steady week';

@@ -34,7 +34,11 @@ export function ExperimentForm({ item, initialOutcome = 'energy', isPending, err
     defaultValues: { itemId: item.id, outcome: initialOutcome, isNotPrescribed: false },
   });
   const { field: outcome } = useController({ control, name: 'outcome' });
-  const { field: confirmation } = useController({ control, name: 'isNotPrescribed' });
+  const { field: confirmation, fieldState } = useController({
+    control,
+    name: 'isNotPrescribed',
+    rules: { required: t('experiments.setup.confirmationRequired') },
+  });
   const isOvernight = isOvernightOutcome(outcome.value);
   const needsHealth = isOvernight && !healthLinked;
 
@@ -43,13 +47,14 @@ export function ExperimentForm({ item, initialOutcome = 'energy', isPending, err
       header={<NavigationBar title={t('experiments.title')} />}
       footer={
         <>
+          {fieldState.error && <Notice message={fieldState.error.message} />}
           {!isOnline && <Notice message={t('experiments.setup.offline')} />}
           {isOnline && error && <Notice message={getErrorText(error.code, 'experiments')} />}
           <Button
             icon={FlaskConical}
             label={t('experiments.setup.start')}
             isLoading={isPending}
-            isDisabled={!confirmation.value || !isOnline || needsHealth}
+            isDisabled={!isOnline || needsHealth}
             onPress={handleSubmit((values) => onSubmit(values))}
           />
         </>

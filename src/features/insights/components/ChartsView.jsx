@@ -22,7 +22,8 @@ export function ChartsView() {
   const navigation = useNavigation();
   const { healthLinked } = useUser();
   const { dailyMetrics, ...query } = useRecentMetrics();
-  const [dayCount, setDayCount] = useState(30);
+  const defaultDayCount = dailyMetrics.length > 7 ? 30 : 7;
+  const [dayCount = defaultDayCount, setDayCount] = useState();
   const metrics = TREND_METRICS.filter(
     (metric) => healthLinked || dailyMetrics.some((day) => day[metric]),
   );
