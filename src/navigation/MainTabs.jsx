@@ -11,6 +11,8 @@ import { GoalsScreen } from '@/features/goals/screens/GoalsScreen';
 import { InsightsScreen } from '@/features/insights/screens/InsightsScreen';
 import { JournalScreen } from '@/features/journal/screens/JournalScreen';
 import { colors, textPresets } from '@/shared/theme';
+import { useSession } from '@/storage/SessionContext';
+import { COLLECTIONS } from '@morrow/functions/domain/documents';
 
 const Tab = createBottomTabNavigator();
 
@@ -25,10 +27,13 @@ const TABS = [
 
 export function MainTabs() {
   const { t } = useTranslation();
+  const { cache } = useSession();
   const insets = useSafeAreaInsets();
 
   return (
     <Tab.Navigator
+      // A refund ends access before the cached expiry time.
+      screenListeners={{ tabPress: () => cache.invalidateCollection(COLLECTIONS.users) }}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSubtle,

@@ -11,12 +11,14 @@ import { useTimeZoneSync } from '@/features/sync/hooks/useTimeZoneSync';
 import { Button, QueryBoundary, Screen } from '@/shared/components';
 import { useIsEntitled, useUser, useUserQuery } from '@/shared/hooks/useUser';
 import { ScreenStack } from './ScreenStack';
+import { useTabPrefetch } from './useTabPrefetch';
 
 /** Runs the work that needs a subscription and belongs to no single screen. */
 function UnlockedEffects() {
   useResumeSync();
   useCoachReplies();
   useHealthSync();
+  useTabPrefetch();
   return null;
 }
 

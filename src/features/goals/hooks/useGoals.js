@@ -10,7 +10,7 @@ export function useGoalDocuments() {
   return useDocuments({ collection: COLLECTIONS.goals, orderBy: ['createdAt', 'asc'] });
 }
 
-/** The reads behind `useGoals`. They also run app-wide, so that Goals opens offline the first time. */
+/** Returns the reads behind `useGoals`. */
 export function useGoalQueries() {
   const today = useToday();
   return {
