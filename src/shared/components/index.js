@@ -3,7 +3,12 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { CheckboxCard } from './CheckboxCard';
 export { Chip } from './Chip';
-export { ConfirmationHost, confirmDiscard, requestConfirmation } from './ConfirmationHost';
+export {
+  cancelConfirmation,
+  ConfirmationHost,
+  confirmDiscard,
+  requestConfirmation,
+} from './ConfirmationHost';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FadeInView } from './FadeInView';
 export { FigureRow } from './FigureRow';
@@ -28,6 +33,7 @@ export { Sheet } from './Sheet';
 export { PulsingView, Skeleton } from './Skeleton';
 export { Sunrise } from './Sunrise';
 export { TextField } from './TextField';
+export { TimeWheel } from './TimeWheel';
 export { TitleBar } from './TitleBar';
 export { showToast, ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

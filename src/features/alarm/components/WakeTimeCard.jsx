@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, LabeledSwitch, Typography } from '@/shared/components';
-import { TimeWheel } from '@/shared/components/TimeWheel';
+import { Card, LabeledSwitch, TimeWheel, Typography } from '@/shared/components';
 import { colors, containerPresets, spacing } from '@/shared/theme';
 import { useOccurrences } from '../hooks/useOccurrences';
 import { describeNextRing } from '../utils/describeNextRing';

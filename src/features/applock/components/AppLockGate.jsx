@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState, View } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
-import { cancelConfirmation } from '@/shared/components/ConfirmationHost';
+import { cancelConfirmation } from '@/shared/components';
 import { useLocalValue } from '@/shared/hooks/useLocalValue';
 import { containerPresets } from '@/shared/theme';
 import { LOCAL_VALUES } from '@/storage/storageKeys';

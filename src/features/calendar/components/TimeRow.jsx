@@ -2,8 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ListRow } from '@/shared/components';
-import { TimeWheel } from '@/shared/components/TimeWheel';
+import { Button, ListRow, TimeWheel } from '@/shared/components';
 import { containerPresets, spacing } from '@/shared/theme';
 import { formatClockTime } from '@/shared/utils/dateFormats';
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationBar, Screen } from '@/shared/components';
-import { SearchField } from '@/shared/components/SearchField';
+import { NavigationBar, Screen, SearchField } from '@/shared/components';
 import { MAX_SEARCH_LENGTH } from '@morrow/functions/domain/searchTerms';
 import { SearchResults } from '../components/SearchResults';
 
