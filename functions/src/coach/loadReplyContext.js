@@ -47,6 +47,7 @@ async function loadPreviousEntries(reader, entry) {
     where: [['createdAt', '<', entry.createdAt]],
     orderBy: ['createdAt', 'desc'],
     limit: MESSAGE_COUNT,
+    fields: ['author', 'kind', 'localDate', 'text', 'checkIn'],
   });
   return entries.reverse();
 }

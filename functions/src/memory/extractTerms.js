@@ -12,6 +12,7 @@ const STOP_WORDS = new Set(
 );
 
 const LATIN_WORD_PATTERN = /^[a-z0-9]+$/;
+const WORD_END_SOURCE = String.raw`[a-z0-9\u0080-\uffff]*`;
 const PREFIX_LENGTH = 4;
 
 /** Returns the stems of `text` without stop words. A script without spaces gives character pairs. */
@@ -33,26 +34,12 @@ export function extractTerms(text) {
   return extractStems(text).flatMap((stem) => [stem, `${getPrefix(stem)}*`]);
 }
 
-/**
- * Returns a function from a normalized text to the terms that it shares with `queryText`, joined by
- * spaces. Stemming thousands of facts is slow, so it stems only words that start like a query word.
- */
-export function createTermMatcher(queryText) {
-  const queryTerms = new Set(extractTerms(queryText));
+/** Returns a pattern for the words of a normalized text that can share a term with `queryText`. */
+export function buildCandidatePattern(queryText) {
   // A stem can end in a letter that its word lacks: "hoping" gives "hope", and "easy" gives "easi".
   const wordStarts = extractStems(queryText).map((stem) => getPrefix(stem).replace(/\B[ei]$/, ''));
-  const wordPattern = new RegExp(
-    `(?<![a-z0-9])(?:${[...new Set(wordStarts)].join('|')})[\\p{L}\\p{M}\\p{N}]*`,
-    'gu',
+  return new RegExp(
+    `(?<![a-z0-9])(?:${[...new Set(wordStarts)].join('|')})${WORD_END_SOURCE}`,
+    'g',
   );
-  const termsByWord = new Map();
-
-  function getSharedTerms(word) {
-    if (!termsByWord.has(word)) {
-      const sharedTerms = extractTerms(word).filter((term) => queryTerms.has(term));
-      termsByWord.set(word, sharedTerms.join(' '));
-    }
-    return termsByWord.get(word);
-  }
-  return (normalizedText) => normalizedText.match(wordPattern)?.map(getSharedTerms).join(' ');
 }

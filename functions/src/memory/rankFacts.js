@@ -1,6 +1,5 @@
-import MiniSearch from 'minisearch';
-import { createTermMatcher, extractTerms } from './extractTerms.js';
 import { findNamedDates } from './findNamedDates.js';
+import { scoreTexts } from './scoreTexts.js';
 import { countDaysBetween } from '../domain/dates.js';
 import { getSearchableText } from '../domain/facts.js';
 import { normalizeText } from '../domain/searchTerms.js';
@@ -9,25 +8,6 @@ import { normalizeText } from '../domain/searchTerms.js';
 const WEIGHTS = { match: 1, namedDate: 0.4, sameDay: 0.4, related: 0.3, recency: 0.1 };
 const RECENCY_HALF_LIFE_DAYS = 90;
 const BEST_MATCH_COUNT = 3;
-// Facts are all short, so their length carries no information.
-const BM25_PARAMETERS = { k: 1.2, b: 0, d: 0.5 };
-
-/** Returns the BM25 score of each of `texts` for `queryText`, scaled so that the best is 1. */
-function scoreTexts(texts, queryText) {
-  const scores = texts.map(() => 0);
-  const queryTerms = [...new Set(extractTerms(queryText))];
-  if (queryTerms.length === 0) return scores;
-
-  // The index serves one query, so it needs no other terms.
-  const index = new MiniSearch({ fields: ['terms'], tokenize: (terms) => terms.split(' ') });
-  const matchTerms = createTermMatcher(queryText);
-  index.addAll(texts.map((text, id) => ({ id, terms: matchTerms(text) })));
-
-  const results = index.search(queryTerms.join(' '), { bm25: BM25_PARAMETERS });
-  // MiniSearch multiplies a score by the number of matching terms, which the square root offsets.
-  for (const { id, score } of results) scores[id] = Math.sqrt(score / results[0].score);
-  return scores;
-}
 
 function sortIndexes(scores) {
   return [...scores.keys()].sort((first, second) => scores[second] - scores[first]);
@@ -39,13 +19,15 @@ function isSeenInRange({ firstSeen, lastSeen }, { startDate, endDate }) {
 
 /** Returns, for each `lastSeen`, the score that all its facts share. */
 function scoreDates({ facts, matchScores, today }) {
-  const scoreByDate = new Map();
-  for (const index of sortIndexes(matchScores)) {
-    const date = facts[index].lastSeen;
-    if (scoreByDate.has(date)) continue;
+  const bestMatchByDate = new Map();
+  facts.forEach(({ lastSeen }, index) => {
+    bestMatchByDate.set(lastSeen, Math.max(bestMatchByDate.get(lastSeen) ?? 0, matchScores[index]));
+  });
 
+  const scoreByDate = new Map();
+  for (const [date, bestMatch] of bestMatchByDate) {
     const recency = 0.5 ** (Math.max(0, countDaysBetween(date, today)) / RECENCY_HALF_LIFE_DAYS);
-    scoreByDate.set(date, WEIGHTS.sameDay * matchScores[index] + WEIGHTS.recency * recency);
+    scoreByDate.set(date, WEIGHTS.sameDay * bestMatch + WEIGHTS.recency * recency);
   }
   return scoreByDate;
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { NavigationBar, Screen, Typography } from '@/shared/components';
-import { colors } from '@/shared/theme';
+import { NavigationBar, PageHeading, Screen } from '@/shared/components';
 import { ContextFacts } from '../components/ContextFacts';
 import { ContextFigures } from '../components/ContextFigures';
 
@@ -10,8 +9,8 @@ export function ReplyContextScreen({ route }) {
   const { factIds, startDate, endDate } = route.params;
 
   return (
-    <Screen header={<NavigationBar title={t('memory.context.title')} />}>
-      <Typography color={colors.textSecondary}>{t('memory.context.subtitle')}</Typography>
+    <Screen header={<NavigationBar />}>
+      <PageHeading title={t('memory.context.title')} subtitle={t('memory.context.subtitle')} />
       <ContextFacts factIds={factIds} />
       <ContextFigures startDate={startDate} endDate={endDate} />
     </Screen>
