@@ -42,7 +42,7 @@ describe('the reply request', () => {
       patterns: { length: patterns.filter((pattern) => pattern.isSignificant).length },
       dailyMetrics: { length: 14 },
     });
-    expect(getReplyMessages().at(-2).content).toContain('Were you up working?');
+    expect(getReplyMessages().at(-3).content).toContain('Starting omega-3 tonight');
   });
 
   it('holds the image of a photo entry', async () => {

@@ -46,6 +46,9 @@ function buildLastExchange({ days, timeZone, now }) {
   const today = days.at(-1).date;
   const dailyMetrics = days.filter(({ date }) => date >= getMetricRange(today).startDate);
   const sleep = describeSleep({ dailyMetrics, today });
+  const followUp = sleep.includes('less')
+    ? 'Your foggy mornings tend to follow late work calls. Were you up working?'
+    : 'Foggy mornings after a decent night are worth raising at your ferritin retest. Is it booked?';
   const item = {
     kind: 'supplement',
     name: 'Omega-3',
@@ -58,7 +61,7 @@ function buildLastExchange({ days, timeZone, now }) {
     date: today,
     instant: new Date(Math.max(now - LAST_ENTRY_AGE_MS, getInstant(today, '00:00', timeZone))),
     text: 'Foggy again. Starting omega-3 tonight, 1,000 mg.',
-    reply: `${sleep} Your foggy mornings tend to follow late work calls. Were you up working?`,
+    reply: `${sleep} ${followUp}`,
     facts: [FACTS.omega3],
     suggestions: { 'omega-3': { item } },
   };
