@@ -16,6 +16,7 @@
  * @property {[field: string, operator: string, value: unknown][]} [where]
  * @property {[field: string, direction: 'asc' | 'desc']} [orderBy]
  * @property {number} [limit]
+ * @property {string[]} [fields] Returns only these fields. Server only.
  */
 
 /** `users` holds the user document. Every other collection is under `users/{uid}`. */

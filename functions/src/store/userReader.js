@@ -17,11 +17,12 @@ export function createUserReader(firestore, uid, transaction) {
   }
 
   /** @param {import('../domain/documents.js').DocumentQuery} documentQuery */
-  async function listDocuments({ collection, where = [], orderBy, limit }) {
+  async function listDocuments({ collection, where = [], orderBy, limit, fields }) {
     let query = getCollection(collection);
     for (const condition of where) query = query.where(...condition);
     if (orderBy) query = query.orderBy(...orderBy);
     if (limit) query = query.limit(limit);
+    if (fields) query = query.select(...fields);
     return (await readSnapshot(query)).docs.map(convertSnapshot);
   }
 
