@@ -35,8 +35,8 @@ function createAppProject(platform, testMatch) {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
-      '<rootDir>/test/support/setupApp.js',
-      '<rootDir>/test/support/setupPropertyTests.js',
+      '<rootDir>/test/support/prepareAppRuntime.js',
+      '<rootDir>/test/support/seedPropertyTests.js',
     ],
   };
 }
@@ -48,7 +48,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'backend',
       testMatch: ['<rootDir>/{functions/src,dev/functions,test/api,test/rules}/**/*.test.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupPropertyTests.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/seedPropertyTests.js'],
     },
     createAppProject('ios', ['<rootDir>/{src,test/acceptance,test/app}/**/*.test.{js,jsx}']),
     createAppProject('android', ['<rootDir>/test/acceptance/**/*.test.{js,jsx}']),

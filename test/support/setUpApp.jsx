@@ -8,6 +8,12 @@ import { createEmulatorClients } from '../../dev/createEmulatorClients';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { LOOPBACK_HOST } from '../../dev/functions/emulators';
 
+/** Parses JSON inside the test's realm, because Firestore refuses another realm's arrays. */
+async function fetchFromHost(...request) {
+  const response = await globalThis.hostRuntime.networkGlobals.fetch(...request);
+  return Object.assign(response, { json: async () => JSON.parse(await response.text()) });
+}
+
 /** Waits until the control with this accessible `name` is enabled, then presses it. */
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
@@ -15,6 +21,10 @@ export async function pressControl(name, role = 'button') {
 
 export async function enterText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function openTab(name) {
+  fireEvent.press(await screen.findByLabelText(`${name} tab`));
 }
 
 /**
@@ -66,14 +76,10 @@ export function setUpApp() {
       crashReporter: { reportError: jest.fn() },
       firebase: { ...firebase, apiUrl: app.backend.apiUrl },
     };
-    globalThis.fetch = app.services.network.wrapFetch(globalThis.hostRuntime.networkGlobals.fetch);
+    globalThis.fetch = app.services.network.wrapFetch(fetchFromHost);
   });
 
   afterEach(() => app.backend.stopServer());
 
   return app;
-}
-
-export async function openTab(name) {
-  fireEvent.press(await screen.findByLabelText(`${name} tab`));
 }
