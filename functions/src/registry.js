@@ -8,7 +8,6 @@ import { experimentRoutes } from './experiments/routes.js';
 import { goalRoutes } from './goals/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { insightJobs } from './insights/jobs.js';
-import { insightRoutes } from './insights/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { memoryJobs } from './memory/jobs.js';
 import { memoryRoutes } from './memory/routes.js';
@@ -27,7 +26,6 @@ export const routes = [
   ...experimentRoutes,
   ...goalRoutes,
   ...healthRoutes,
-  ...insightRoutes,
   ...mediaRoutes,
   ...memoryRoutes,
   ...oauthRoutes,
