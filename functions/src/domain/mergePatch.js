@@ -1,5 +1,9 @@
 /** JSON Merge Patch (RFC 7386): objects merge, null deletes, and any other value replaces. */
 
+/** Half of an emoji that a length limit has cut. Firestore refuses it as invalid UTF-8. */
+const UNPAIRED_SURROGATE_PATTERN =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
 function isObject(value) {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
@@ -25,8 +29,18 @@ export function applyMergePatch(target, patch) {
   return result;
 }
 
+/** Returns whether both patches replace or delete the same value, at any depth. */
+export function hasCommonField(firstPatch, secondPatch) {
+  if (isEmptyPatch(firstPatch) || isEmptyPatch(secondPatch)) return false;
+  if (!isObject(firstPatch) || !isObject(secondPatch)) return true;
+  return Object.keys(firstPatch).some((field) =>
+    hasCommonField(firstPatch[field], secondPatch[field]),
+  );
+}
+
 /** Converts `patch` to data for `set(data, { merge: true })`; null becomes `deleteSentinel`. */
 export function convertPatchToMergeData(patch, deleteSentinel) {
+  if (typeof patch === 'string') return patch.replace(UNPAIRED_SURROGATE_PATTERN, '\ufffd');
   if (!isObject(patch)) return patch ?? deleteSentinel;
 
   return Object.fromEntries(

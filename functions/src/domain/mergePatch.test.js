@@ -28,6 +28,10 @@ describe('convertPatchToMergeData', () => {
     expect(convertPatchToMergeData({ a: { b: null } }, 'DELETE')).toEqual({ a: { b: 'DELETE' } });
   });
 
+  it('replaces only the surrogates that are unpaired', () => {
+    expect(convertPatchToMergeData({ a: '\ude00 😀 \ud83d' })).toEqual({ a: '\ufffd 😀 \ufffd' });
+  });
+
   it('omits an empty map', () => {
     expect(convertPatchToMergeData({ a: { b: {} }, c: 0 }, 'DELETE')).toStrictEqual({ c: 0 });
   });

@@ -11,6 +11,9 @@ const REFUSED_TOKEN_CODES = [
   'auth/user-disabled',
 ];
 
+/** firebase-admin also reports a failure to download Google's public keys as `argument-error`. */
+const KEY_FETCH_FAILURE_PATTERN = /^Error (fetching public keys|while making request)/;
+
 function createUnauthenticatedError(message) {
   return new ApiError(HTTP_STATUS.unauthorized, 'unauthenticated', message);
 }
@@ -24,7 +27,10 @@ async function verifyBearerToken(auth, request) {
     return (await auth.verifyIdToken(token, checkRevoked)).uid;
   } catch (error) {
     if (error.code === 'auth/user-not-found') throw createAccountDeletedError();
-    if (REFUSED_TOKEN_CODES.includes(error.code)) {
+    if (
+      REFUSED_TOKEN_CODES.includes(error.code) &&
+      !KEY_FETCH_FAILURE_PATTERN.test(error.message)
+    ) {
       throw createUnauthenticatedError(`ID token refused: ${error.code}`);
     }
     throw error;

@@ -15,9 +15,11 @@ describe('authorizeRequest', () => {
     expect(verifyIdToken).toHaveBeenCalledWith('id-token', true);
   });
 
-  it('does not answer an Auth outage with 401, which would sign the user out', async () => {
-    const outageError = { code: 'auth/internal-error' };
-
+  it.each([
+    { code: 'auth/internal-error', message: 'An internal error has occurred.' },
+    { code: 'auth/argument-error', message: 'Error fetching public keys for Google certs: 503' },
+    { code: 'auth/argument-error', message: 'Error while making request: socket hang up.' },
+  ])('does not answer "$message" with 401, which would sign the user out', async (outageError) => {
     await expect(authorizeToken(jest.fn().mockRejectedValue(outageError))).rejects.toBe(
       outageError,
     );
