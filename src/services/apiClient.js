@@ -1,28 +1,7 @@
 import { createParser } from 'eventsource-parser';
 import { signOut } from 'firebase/auth';
 import { ApiError, HTTP_STATUS } from '@morrow/functions/domain/ApiError';
-
-const IDLE_TIMEOUT_MS = 60_000;
-
-/** Resolves to the result of `sendRequest`, aborting it when it makes no progress for `timeoutMs`. */
-async function runWithIdleTimeout(sendRequest, timeoutMs = IDLE_TIMEOUT_MS) {
-  const abortController = new AbortController();
-  let timer;
-  const restartTimer = () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => abortController.abort(), timeoutMs);
-  };
-
-  restartTimer();
-  try {
-    return await sendRequest(abortController.signal, restartTimer);
-  } catch (error) {
-    if (error instanceof ApiError) throw error;
-    throw new ApiError(HTTP_STATUS.serviceUnavailable, 'unreachable', error.message);
-  } finally {
-    clearTimeout(timer);
-  }
-}
+import { runWithIdleTimeout } from './runWithIdleTimeout';
 
 function createApiError({ status, code, message }) {
   return new ApiError(status, code, message);
@@ -58,11 +37,15 @@ async function readEventStream(response, onChunk) {
  * `onRefusal` receives each error that the server responds with.
  */
 export function createApiClient({ firebase: { auth, apiUrl }, uid, onRefusal }) {
-  async function fetchWithToken(path, request, forceRefresh) {
-    await auth.authStateReady();
+  function assertSignedIn() {
     if (auth.currentUser?.uid !== uid) {
       throw new ApiError(HTTP_STATUS.unauthorized, 'unauthenticated', 'uid is not signed in');
     }
+  }
+
+  async function fetchWithToken(path, request, forceRefresh) {
+    await auth.authStateReady();
+    assertSignedIn();
     const token = await auth.currentUser.getIdToken(forceRefresh);
     const headers = { ...request.headers, Authorization: `Bearer ${token}` };
     return fetch(`${apiUrl}/${path}`, { method: 'POST', ...request, headers });
@@ -83,10 +66,12 @@ export function createApiClient({ firebase: { auth, apiUrl }, uid, onRefusal }) 
 
   /** Sends a `fetch` request, and resolves to the result of `readResponse`. */
   function sendRequest(path, { timeoutMs, ...request }, readResponse) {
-    return runWithIdleTimeout(
-      async (signal) => readResponse(await fetchRoute(path, { ...request, signal })),
-      timeoutMs,
-    );
+    return runWithIdleTimeout(async (signal) => {
+      const result = await readResponse(await fetchRoute(path, { ...request, signal }));
+      // The caller would store a late result on a device that sign-out has already cleared.
+      assertSignedIn();
+      return result;
+    }, timeoutMs);
   }
 
   return {

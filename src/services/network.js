@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { AppState } from 'react-native';
 
 /**
  * @typedef {object} NetworkService
@@ -11,9 +12,14 @@ export function createNetworkService() {
   return {
     addConnectionListener(listener) {
       const reportState = ({ isConnected }) => listener(Boolean(isConnected));
-      const subscription = addNetworkStateListener(reportState);
-      getNetworkStateAsync().then(reportState);
-      return () => subscription.remove();
+      const readState = () => getNetworkStateAsync().then(reportState);
+      const subscriptions = [
+        addNetworkStateListener(reportState),
+        // Android reports no connection while it blocks a background app, and no change afterwards.
+        AppState.addEventListener('change', (state) => state === 'active' && readState()),
+      ];
+      readState();
+      return () => subscriptions.forEach((subscription) => subscription.remove());
     },
   };
 }

@@ -11,11 +11,21 @@ export async function uploadMedia({ api, mediaFiles, uid }, { name, body, mediaP
   return api.sendRequest(name, request, (response) => response.json());
 }
 
+/** On Android, expo/fetch resolves to the bytes received so far if the connection is lost. */
+async function readCompleteBody(response) {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const expectedLength = Number(response.headers.get('Content-Length'));
+  if (bytes.length < expectedLength) {
+    throw new Error(`Response body must be ${expectedLength} bytes, received ${bytes.length}`);
+  }
+  return bytes;
+}
+
 /** Resolves to the bytes of the server's file at `mediaPath`. */
 export function downloadMedia(api, mediaPath) {
   return api.sendRequest(
     `getMedia?path=${encodeURIComponent(mediaPath)}`,
     { method: 'GET', timeoutMs: TRANSFER_TIMEOUT_MS },
-    async (response) => new Uint8Array(await response.arrayBuffer()),
+    readCompleteBody,
   );
 }

@@ -15,17 +15,18 @@ import { loadWriteQueue } from './writeQueue';
 export async function openSession({ services, uid, onAccountDeleted }) {
   const { firebase, crashReporter, mediaFiles } = services;
   const api = createApiClient({ firebase, uid, onRefusal: handleRefusal });
-  const documentClient = createDocumentClient({ firebase, uid });
+  const documentClient = createDocumentClient({ firebase, api, uid });
+  const valueArea = createStorageArea(uid, STORAGE_AREAS.values);
+  const queryArea = createStorageArea(uid, STORAGE_AREAS.queries);
+  const writeArea = createStorageArea(uid, STORAGE_AREAS.writes);
 
   const [localValues, cache] = await Promise.all([
-    loadLocalValues(createStorageArea(uid, STORAGE_AREAS.values)),
-    loadQueryCache({
-      storageArea: createStorageArea(uid, STORAGE_AREAS.queries),
-      onStorageError: crashReporter.reportError,
-    }),
+    loadLocalValues(valueArea),
+    loadQueryCache({ storageArea: queryArea, onStorageError: crashReporter.reportError }),
   ]);
   const writeQueue = await loadWriteQueue({
-    storageArea: createStorageArea(uid, STORAGE_AREAS.writes),
+    storageArea: writeArea,
+    onError: crashReporter.reportError,
     isOnline: () => onlineManager.isOnline(),
     sendWrite: async (write) =>
       cache.commitChanges(await sendWrite({ api, documentClient, mediaFiles, uid }, write)),
@@ -33,7 +34,10 @@ export async function openSession({ services, uid, onAccountDeleted }) {
 
   async function handleRefusal({ code }) {
     if (code === 'account_deleted') await onAccountDeleted();
-    if (code === 'subscription_required') cache.invalidateCollection(COLLECTIONS.users);
+    if (code === 'subscription_required') {
+      // The fetch in progress may be the refused request, and restarting it would loop.
+      cache.invalidateCollection(COLLECTIONS.users, { cancelRefetch: false });
+    }
   }
 
   const subscriptions = [onlineManager, focusManager].map((manager) =>
@@ -47,20 +51,16 @@ export async function openSession({ services, uid, onAccountDeleted }) {
     localValues,
     cache,
     writeQueue,
-    async fetchDocuments(query) {
-      try {
-        return await documentClient.fetchDocuments(query);
-      } catch (error) {
-        // The response tells handleRefusal whether the account is deleted or the plan has ended.
-        if (error.code === 'permission-denied') await api.callRoute('checkAccess');
-        throw error;
-      }
-    },
+    fetchDocuments: documentClient.fetchDocuments,
     /** Calls a route now, outside the write queue, and applies the `changes` in its response. */
     async callRoute(name, body) {
       const result = await api.callRoute(name, body);
       await cache.commitChanges(result.changes ?? []);
       return result;
+    },
+    /** Discards every later save, so that work still in progress leaves nothing after sign-out. */
+    blockSaving() {
+      [valueArea, queryArea, writeArea].forEach((area) => area.blockSaving());
     },
     closeSession() {
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,4 +1,5 @@
 import { QueryClient } from '@tanstack/react-query';
+import { COLLECTIONS } from '@morrow/functions/domain/documents';
 import { applyChanges, filterChanges, indexDocuments, selectDocuments } from './localDocuments';
 
 /** At 3 bytes per character, this stays well below Android's 2 MB limit for reading one value. */
@@ -6,9 +7,25 @@ export const MAX_QUERY_LENGTH = 400_000;
 /** Leaves most of Android's 6 MB AsyncStorage database to the write queue. */
 const MAX_CACHE_LENGTH = 2_500_000;
 
+const STALE_TIME_MS = 60_000;
+
+/** Evicted last, because the app opens, rings and reminds from them without the network. */
+const PINNED_COLLECTIONS = [
+  COLLECTIONS.users,
+  COLLECTIONS.entries,
+  COLLECTIONS.alarms,
+  COLLECTIONS.calendarItems,
+  COLLECTIONS.experiments,
+];
+
+/** A result cached while the clock was ahead is stale at once, instead of fresh until that time. */
+function getStaleTime({ state }) {
+  return state.dataUpdatedAt > Date.now() ? -Infinity : STALE_TIME_MS;
+}
+
 export const QUERY_CLIENT_OPTIONS = {
   defaultOptions: {
-    queries: { staleTime: 60_000, gcTime: Infinity, retry: 1 },
+    queries: { staleTime: getStaleTime, gcTime: Infinity, retry: 1 },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 };
@@ -20,13 +37,21 @@ export function getQueryKey(query) {
   return [DOCUMENTS_KEY, query];
 }
 
-/** Restores the newest queries that fit MAX_CACHE_LENGTH, and removes the rest from storage. */
+function getDocumentKey({ collection, id }) {
+  return `${collection}/${id}`;
+}
+
+/** Restores the pinned, then the newest queries that fit MAX_CACHE_LENGTH, and removes the rest. */
 async function restoreQueries(queryClient, storageArea) {
   const items = await storageArea.loadItems();
+  const isPinned = ({ value }) => PINNED_COLLECTIONS.includes(value?.queryKey?.[1]?.collection);
   const getUpdatedAt = ({ value }) => value?.updatedAt ?? 0;
   let cacheLength = 0;
 
-  items.sort((first, second) => getUpdatedAt(second) - getUpdatedAt(first));
+  items.sort(
+    (first, second) =>
+      isPinned(second) - isPinned(first) || getUpdatedAt(second) - getUpdatedAt(first),
+  );
   for (const { name, json, value } of items) {
     cacheLength += json.length;
     if (value?.queryKey && cacheLength <= MAX_CACHE_LENGTH) {
@@ -42,6 +67,8 @@ export async function loadQueryCache({ storageArea, onStorageError }) {
   const queryClient = new QueryClient(QUERY_CLIENT_OPTIONS);
   await restoreQueries(queryClient, storageArea);
   let latestSave = Promise.resolve();
+  let commitCount = 0;
+  const lastCommitByDocument = new Map();
 
   function saveQuery({ queryHash, queryKey, state }) {
     // Only the server reads an entry's search terms, which are longer than its text.
@@ -79,17 +106,30 @@ export async function loadQueryCache({ storageArea, onStorageError }) {
     if (isStale) queryClient.invalidateQueries(filter);
   }
 
+  /** Applies `changes` that the server has committed. Resolves when the cache is on disk. */
+  async function commitChanges(changes) {
+    commitCount += 1;
+    for (const change of changes) lastCommitByDocument.set(getDocumentKey(change), commitCount);
+    const cachedQueries = queryClient.getQueryCache().findAll({ queryKey: [DOCUMENTS_KEY] });
+    for (const cachedQuery of cachedQueries) updateQuery(cachedQuery, changes);
+    await latestSave;
+  }
+
   return {
     queryClient,
-    /** Applies `changes` that the server has committed. Resolves when the cache is on disk. */
-    async commitChanges(changes) {
-      const cachedQueries = queryClient.getQueryCache().findAll({ queryKey: [DOCUMENTS_KEY] });
-      for (const cachedQuery of cachedQueries) updateQuery(cachedQuery, changes);
-      await latestSave;
+    commitChanges,
+    /**
+     * Returns `commitChanges` for the response to a request that starts now, outside the write
+     * queue. It skips each document that is committed meanwhile, as the response may be older.
+     */
+    startRequest() {
+      const startCount = commitCount;
+      const isOutdated = (change) => lastCommitByDocument.get(getDocumentKey(change)) > startCount;
+      return (changes) => commitChanges(changes.filter((change) => !isOutdated(change)));
     },
     /** Refetches the queries on `collection`, after a server write that the app did not request. */
-    invalidateCollection(collection) {
-      return queryClient.invalidateQueries({ queryKey: getQueryKey({ collection }) });
+    invalidateCollection(collection, options) {
+      return queryClient.invalidateQueries({ queryKey: getQueryKey({ collection }) }, options);
     },
     closeCache() {
       unsubscribe();

@@ -55,6 +55,52 @@ describe('queryCache', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it('discards a stored key that has no value', async () => {
+    const key = `${getKeyPrefix('user', 'queries')}goals`;
+    await AsyncStorage.setItem(key, '{}');
+    AsyncStorage.multiGet.mockResolvedValueOnce([[key, null]]);
+
+    await loadCache();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
+  it('keeps the user document when newer queries fill the cache', async () => {
+    const userQueryKey = getQueryKey({ collection: 'users', id: 'user' });
+    const userDocuments = { user: { id: 'user' } };
+    const { queryClient } = await loadCache();
+    queryClient.setQueryData(userQueryKey, userDocuments, { updatedAt: 1 });
+    for (let id = 0; id < 10; id += 1) {
+      queryClient.setQueryData(getQueryKey({ collection: 'memoryFacts', id }), {
+        [id]: { id, text: 'x'.repeat(MAX_QUERY_LENGTH - 1000) },
+      });
+    }
+
+    const restoredCache = await loadCache();
+
+    expect(restoredCache.queryClient.getQueryData(userQueryKey)).toEqual(userDocuments);
+  });
+
+  it('refetches a result that was cached while the clock was ahead', async () => {
+    const { queryClient } = await loadCache();
+    queryClient.setQueryData(queryKey, {}, { updatedAt: Date.now() + 86_400_000 });
+
+    const documents = await queryClient.fetchQuery({ queryKey, queryFn: () => walkDocuments });
+
+    expect(documents).toEqual(walkDocuments);
+  });
+
+  it('does not restore a deleted document from a response that was requested earlier', async () => {
+    const cache = await loadCache();
+    cache.queryClient.setQueryData(queryKey, walkDocuments);
+    const commitResponse = cache.startRequest();
+
+    await cache.commitChanges([{ ...walkChange, patch: null }]);
+    await commitResponse([walkChange]);
+
+    expect(cache.queryClient.getQueryData(queryKey)).toEqual({});
+  });
+
   it('keeps a commit in memory and reports the error when the disk is full', async () => {
     const onStorageError = jest.fn();
     const cache = await loadCache(onStorageError);

@@ -1,20 +1,4 @@
-import { ApiError, HTTP_STATUS } from '@morrow/functions/domain/ApiError';
 import { uploadMedia } from './mediaRequests';
-
-const REFUSAL_CODES = ['permission-denied', 'unauthenticated', 'invalid-argument'];
-
-async function writeOwnDocuments({ api, documentClient }, changes) {
-  try {
-    await documentClient.writeChanges(changes);
-  } catch (error) {
-    if (!REFUSAL_CODES.includes(error.code)) throw error;
-
-    // Throws if the cause is the token, the subscription or a deleted account.
-    await api.callRoute('checkAccess');
-    const message = `Firestore refused the write: ${error.code}`;
-    throw new ApiError(HTTP_STATUS.badRequest, 'invalid_request', message);
-  }
-}
 
 /** Calls the route with the file at `uploadPath`, which is read only now to keep the queue small. */
 async function callRouteWithFile({ api, mediaFiles, uid }, { call, uploadPath }) {
@@ -26,7 +10,7 @@ async function callRouteWithFile({ api, mediaFiles, uid }, { call, uploadPath })
 /** Sends a queued `write`, and resolves to the changes that the server has committed. */
 export async function sendWrite(clients, write) {
   if (!write.call) {
-    await writeOwnDocuments(clients, write.changes);
+    await clients.documentClient.writeChanges(write.changes);
     return write.changes;
   }
   const { changes = [] } = write.uploadPath

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
-import { HTTP_STATUS } from '@morrow/functions/domain/ApiError';
+import { ApiError, HTTP_STATUS } from '@morrow/functions/domain/ApiError';
+import { hasCommonDocument, hasConflict } from './writeConflicts';
 
 /**
  * @typedef {object} Write
@@ -37,24 +38,17 @@ async function loadWrites(storageArea) {
     .sort((first, second) => first.sequence - second.sequence);
 }
 
-function hasCommonDocument(firstWrite, secondWrite) {
-  return firstWrite.changes.some((first) =>
-    secondWrite.changes.some(
-      ({ collection, id }) => collection === first.collection && id === first.id,
-    ),
-  );
-}
-
 /**
  * Loads the queue that stores each write before sending it, and sends writes one at a time, in
  * order. A write leaves the queue only when the server has accepted it or the user discards it.
  *
  * @param {object} options
  * @param {ReturnType<typeof import('./storageArea').createStorageArea>} options.storageArea
- * @param {(write: QueuedWrite) => Promise<void>} options.sendWrite Rejects with an ApiError.
+ * @param {(write: QueuedWrite) => Promise<void>} options.sendWrite
  * @param {() => boolean} options.isOnline
+ * @param {(error: Error) => void} options.onError Receives each error that is not an ApiError.
  */
-export async function loadWriteQueue({ storageArea, sendWrite, isOnline }) {
+export async function loadWriteQueue({ storageArea, sendWrite, isOnline, onError }) {
   const storedWrites = await loadWrites(storageArea);
   const store = createStore(() => ({ writes: storedWrites }));
   const getWrites = () => store.getState().writes;
@@ -76,19 +70,35 @@ export async function loadWriteQueue({ storageArea, sendWrite, isOnline }) {
     store.setState({ writes: writes.sort((first, second) => first.sequence - second.sequence) });
   }
 
+  /** Removes `write`, and marks each earlier rejected write whose retry would overwrite it. */
+  async function completeWrite(write) {
+    const supersededWrites = getWrites().filter(
+      (other) =>
+        other.rejectionCode && other.sequence < write.sequence && hasConflict(other, write),
+    );
+    for (const other of supersededWrites)
+      await saveWrite({ ...other, rejectionCode: 'superseded' });
+    await removeWrite(write);
+  }
+
   /** Resolves to whether `write` has to wait for a renewed subscription. */
   async function processWrite(write, deferredWrites) {
     if (deferredWrites.length > 0 && !write.isAllowedWhenLocked) return true;
 
-    // A write that overtakes another to the same document is sent again after it, so it still wins.
-    const isOvertaking = deferredWrites.some((deferred) => hasCommonDocument(deferred, write));
+    let rejectionCode;
     try {
       await sendWrite(write);
-      if (!isOvertaking && !isClosed) await removeWrite(write);
     } catch (error) {
-      if (error.status === HTTP_STATUS.paymentRequired) return true;
-      if (!REJECTION_STATUSES.includes(error.status)) throw error;
-      if (!isOvertaking && !isClosed) await saveWrite({ ...write, rejectionCode: error.code });
+      if (!(error instanceof ApiError)) onError(error);
+      else if (error.status === HTTP_STATUS.paymentRequired) return true;
+      else if (!REJECTION_STATUSES.includes(error.status)) throw error;
+      rejectionCode = error.code ?? 'unknown';
+    }
+
+    // A write that overtakes another to the same document is sent again after it, so it still wins.
+    const isOvertaking = deferredWrites.some((deferred) => hasCommonDocument(deferred, write));
+    if (!isOvertaking && !isClosed) {
+      await (rejectionCode ? saveWrite({ ...write, rejectionCode }) : completeWrite(write));
     }
     return isOvertaking;
   }
@@ -105,8 +115,9 @@ export async function loadWriteQueue({ storageArea, sendWrite, isOnline }) {
     }
   }
 
-  function scheduleRetry() {
+  function scheduleRetry(error) {
     if (isClosed) return;
+    if (!(error instanceof ApiError)) onError(error);
     retryTimer = setTimeout(flushWrites, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   }

@@ -4,14 +4,16 @@ import { createStorageArea } from './storageArea';
 import { getKeyPrefix } from './storageKeys';
 import { loadWriteQueue } from './writeQueue';
 
-function buildWrite(summary, { id = summary, ...options } = {}) {
-  return { summary, changes: [{ collection: 'goals', id, patch: { summary } }], ...options };
+function buildWrite(summary, { id = summary, patch = { summary }, ...options } = {}) {
+  return { summary, changes: [{ collection: 'goals', id, patch }], ...options };
 }
 
 /** `getStatus(write)` returns the HTTP status with which the server answers. */
 async function createQueue({ uid = 'first-user', isOnline = true, getStatus = () => 200 } = {}) {
   const acceptedSummaries = [];
+  const onError = jest.fn();
   const queue = await loadWriteQueue({
+    onError,
     storageArea: createStorageArea(uid, 'writes'),
     isOnline: () => isOnline,
     async sendWrite(write) {
@@ -20,7 +22,7 @@ async function createQueue({ uid = 'first-user', isOnline = true, getStatus = ()
       acceptedSummaries.push(write.summary);
     },
   });
-  return { ...queue, acceptedSummaries, getWrites: () => queue.store.getState().writes };
+  return { ...queue, onError, acceptedSummaries, getWrites: () => queue.store.getState().writes };
 }
 
 beforeEach(async () => {
@@ -47,6 +49,35 @@ describe('writeQueue', () => {
 
     expect(queue.acceptedSummaries).toEqual(['B']);
     expect(queue.getWrites()).toMatchObject([{ summary: 'A', rejectionCode: 'code_400' }]);
+  });
+
+  it('reports and keeps a write that fails on the device', async () => {
+    const fileError = new Error('File is not readable');
+    const queue = await createQueue({
+      getStatus() {
+        throw fileError;
+      },
+    });
+
+    await queue.enqueueWrite(buildWrite('A'));
+    await queue.flushWrites();
+
+    expect(queue.onError.mock.calls).toEqual([[fileError]]);
+    expect(queue.getWrites()).toMatchObject([{ summary: 'A', rejectionCode: 'unknown' }]);
+  });
+
+  it.each([
+    ['superseded', { target: 2 }],
+    ['superseded', null],
+    ['code_400', { title: 'Walk' }],
+  ])('marks a rejected write as %s after the later patch %j', async (rejectionCode, patch) => {
+    const queue = await createQueue({ getStatus: ({ summary }) => (summary === 'A' ? 400 : 200) });
+
+    await queue.enqueueWrite(buildWrite('A', { id: 'goal', patch: { target: 1 } }));
+    await queue.enqueueWrite(buildWrite('B', { id: 'goal', patch }));
+    await queue.flushWrites();
+
+    expect(queue.getWrites()).toMatchObject([{ summary: 'A', rejectionCode }]);
   });
 
   it('sends only isAllowedWhenLocked writes while the subscription is lapsed', async () => {

@@ -34,7 +34,10 @@ export function createAuthController(services) {
   }
 
   async function signOutUser(uid) {
-    if (store.getState().session?.uid !== uid) return;
+    const { session } = store.getState();
+    if (session?.uid !== uid) return;
+
+    session.blockSaving();
     await Promise.all([endSession(), signOut(firebase.auth)]);
     await clearDevice(services, uid);
   }
