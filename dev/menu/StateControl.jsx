@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 import { Section, SegmentedControl } from '@/shared/components';
 
-/** Sets `field` in a fake's `store`. `options` maps each label to a value. */
-export function StateControl({ title, store, field, options, onChange }) {
-  const value = useStore(store, (state) => state[field]);
+/** Sets `field` in a fake's `store`. `options` maps each label to a value. `value` overrides the selection. */
+export function StateControl({ title, store, field, options, value, onChange }) {
+  const storedValue = useStore(store, (state) => state[field]);
 
   function selectValue(newValue) {
     store.setState({ [field]: newValue });
@@ -18,7 +18,7 @@ export function StateControl({ title, store, field, options, onChange }) {
           label,
           value: optionValue,
         }))}
-        value={value}
+        value={value ?? storedValue}
         onChange={selectValue}
       />
     </Section>

@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppLockGate } from '@/features/applock/components/AppLockGate';
+import { SheetProvider } from '@/shared/components';
 import { colors } from '@/shared/theme';
 import { useSession } from '@/storage/SessionContext';
 import { ScreenStack } from './ScreenStack';
@@ -29,9 +29,9 @@ export function AppNavigator() {
     >
       {session ? (
         <AppLockGate isBypassed={isAlarmRinging}>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <SignedInApp />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </AppLockGate>
       ) : (
         <ScreenStack accessState="signedOut" />

@@ -30,6 +30,9 @@ import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator();
 
+// On iOS 26 the full-screen back gesture is on by default, and takes drags from sliders and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /**
  * The first screen of an access state is its initial route.
  *
@@ -59,7 +62,7 @@ export function ScreenStack({ accessState }) {
   useHealthRationale();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Group navigationKey={accessState}>
         {SCREENS.filter(({ accessStates }) => accessStates.includes(accessState)).map(
           ({ name, component, options }) => (

@@ -36,8 +36,9 @@ function UserApp() {
 
   return (
     <>
-      <ScreenStack accessState={accessState} />
-      <RejectedWritesBanner />
+      <RejectedWritesBanner>
+        <ScreenStack accessState={accessState} />
+      </RejectedWritesBanner>
       <AlarmEffects accessState={accessState} />
       <NotificationEffects accessState={accessState} />
       {accessState === 'unlocked' && <UnlockedEffects />}

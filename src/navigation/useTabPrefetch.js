@@ -4,7 +4,16 @@ import { usePatterns } from '@/features/insights/hooks/usePatterns';
 import { useRecentMetrics } from '@/features/insights/hooks/useRecentMetrics';
 import { useDayTags } from '@/features/memory/hooks/useDayTags';
 import { useToday } from '@/shared/hooks/useClock';
-import { getMonth } from '@morrow/functions/domain/dates';
+import { useDocumentQueries } from '@/storage/useDocuments';
+import { addMonths, getMonth } from '@morrow/functions/domain/dates';
+import { COLLECTIONS } from '@morrow/functions/domain/documents';
+
+const MONTHLY_COLLECTIONS = [
+  COLLECTIONS.dailyLogs,
+  COLLECTIONS.dailyTags,
+  COLLECTIONS.healthSamples,
+  COLLECTIONS.itemChecks,
+];
 
 /** Keeps each tab's documents cached, so that a tab opens without the network even the first time. */
 export function useTabPrefetch() {
@@ -14,4 +23,7 @@ export function useTabPrefetch() {
   useDayTags(today);
   useRecentMetrics();
   usePatterns();
+  // The next month may begin while the device is offline.
+  const nextMonth = addMonths(getMonth(today), 1);
+  useDocumentQueries(MONTHLY_COLLECTIONS.map((collection) => ({ collection, id: nextMonth })));
 }

@@ -11,7 +11,7 @@ async function incrementSlider(name) {
 }
 
 async function saveLowestMood() {
-  await pressControl(/^Check in for today/);
+  await pressControl(/^Check in today/);
   await incrementSlider('Mood');
   await pressControl('Save check-in');
   await screen.findByText('Mood 1');
@@ -35,7 +35,7 @@ it('saves no value for an untouched slider', async () => {
 
 it('stores a check-in that was added and corrected offline', async () => {
   const account = await app.openAccount();
-  await screen.findByText('Check in for today');
+  await screen.findByText('Check in today');
   app.setFakeState('network', { isOnline: false });
   await saveLowestMood();
 
@@ -55,7 +55,7 @@ it('stores a check-in that was added and corrected offline', async () => {
 it("offers the banner again when today's only check-in is deleted offline", async () => {
   await app.openAccount();
   await saveLowestMood();
-  expect(screen.queryByText('Check in for today')).toBeNull();
+  expect(screen.queryByText('Check in today')).toBeNull();
   app.setFakeState('network', { isOnline: false });
 
   await pressControl('Calendar tab');
@@ -64,7 +64,7 @@ it("offers the banner again when today's only check-in is deleted offline", asyn
   await pressControl('Delete');
   await pressControl('Journal tab');
 
-  expect(await screen.findByText('Check in for today')).toBeOnTheScreen();
+  expect(await screen.findByText('Check in today')).toBeOnTheScreen();
 });
 
 it('offers crisis help for a note that is written in the Calendar', async () => {

@@ -73,9 +73,34 @@ test('thread, photo, edit and delete', async ({ preview, backend, page }) => {
   await preview.captureScreen('journal-delete', 'Delete this entry?');
 });
 
+test('the thread and a reply without a working connection', async ({ preview, backend }) => {
+  const entryReads = await preview.holdReads('entries');
+  await preview.openAccount();
+  await preview.waitForText('Supportive friend');
+  await preview.captureLoadStates('journal', entryReads);
+
+  await preview.setFakeState('photos', { isPermissionGranted: false });
+  await preview.pressControl('Add a photo');
+  await preview.pressControl('Take a photo');
+  await preview.captureScreen('journal-camera-denied', "can't use the camera");
+  await preview.pressControl('Not now');
+
+  const chunks = new PassThrough({ objectMode: true });
+  backend.dependencies.languageModel.streamReply = () => chunks;
+  await sendText(preview, 'نمت جيدًا الليلة الماضية، وأشعر بتحسن كبير اليوم 😴');
+  await preview.captureScreen('journal-reply-loading', 'نمت');
+  chunks.destroy(new Error('Simulated model failure'));
+  await preview.captureScreen('journal-reply-error', 'Retry');
+});
+
 test('voice notes', async ({ preview, page }) => {
   await preview.openAccount();
   await preview.captureScreen('journal-empty', 'How are you, really?');
+  await preview.setFakeState('audio', { isPermissionGranted: false });
+  await preview.pressControl('Record a voice note');
+  await preview.captureScreen('journal-microphone-denied', "can't use the microphone");
+  await preview.pressControl('Not now');
+  await preview.setFakeState('audio', { isPermissionGranted: true });
 
   await page.getByRole('button', { name: 'Record a voice note' }).hover();
   await page.mouse.down();
@@ -102,10 +127,24 @@ test('search opens the thread at an entry', async ({ preview, backend, page }) =
   await preview.captureScreen('journal-search-prompt', 'Find any moment');
   await preview.enterText('Search your journal', 'ferritin');
   await preview.captureScreen('journal-search-empty', 'Nothing found');
+
+  const heldRoute = new Promise((resolve) => page.route('**/searchEntries', resolve, { times: 1 }));
+  await preview.enterText('Search your journal', 'entry 199');
+  await heldRoute;
+  await preview.captureScreen('journal-search-loading');
+  await page.route('**/searchEntries', (route) => route.abort(), { times: 1 });
+  await (await heldRoute).abort();
+  await preview.captureScreen('journal-search-error', "We couldn't search");
+  await preview.setFakeState('network', { isOnline: false });
+  await preview.pressControl('Retry');
+  await preview.captureScreen('journal-search-offline', 'only your latest entries');
+  await preview.setFakeState('network', { isOnline: true });
   await preview.enterText('Search your journal', 'CAFE');
   await preview.captureScreen('journal-search', 'Lumière');
 
+  const entryReads = await preview.holdReads('entries');
   await preview.pressControl(/Lumière/);
+  await preview.captureLoadStates('journal-entry', entryReads);
   await preview.captureScreen('journal-entry', 'Entry 51.');
 
   await expect(page.getByText('A slow morning')).toBeInViewport();

@@ -1,14 +1,16 @@
 import { test } from './fixtures.mjs';
 
 test('memory of 90 days', async ({ page, preview }) => {
+  const factReads = await preview.holdReads('memoryFacts');
   await preview.openAccount({ historyDayCount: 90 });
   await preview.captureScreen('suggestion-item', 'Add to calendar');
 
   const contextLink = page.getByRole('button', { name: 'What your coach knew' });
   const lastReplyRow = page
-    .locator('div', { has: contextLink, hasText: 'Were you up working?' })
+    .locator('div', { has: contextLink, hasText: /Were you up working\?|Is it booked\?/ })
     .last();
   await lastReplyRow.locator(contextLink).click();
+  await preview.captureLoadStates('reply-context', factReads);
   await preview.captureScreen('reply-context', 'Most relevant first');
   await preview.pressControl('Back');
 
@@ -29,9 +31,11 @@ test('memory of 90 days', async ({ page, preview }) => {
 });
 
 test('memory of a new account', async ({ backend, page, preview }) => {
+  const factReads = await preview.holdReads('memoryFacts');
   await preview.openAccount();
   await preview.pressControl('Coach: Supportive friend');
   await preview.pressControl(/^Memory/);
+  await preview.captureLoadStates('memory', factReads);
   await preview.captureScreen('memory-empty', 'Nothing to remember yet');
   await preview.pressControl('Write an entry');
 

@@ -1,16 +1,15 @@
 import { test } from './fixtures.mjs';
 
-test('Welcome and a failed sign-in', async ({ preview }) => {
+test('from Welcome to the first reply', async ({ preview, backend }) => {
   await preview.openApp();
   await preview.captureScreen('welcome');
 
   await preview.setFakeState('signIn', { isFailing: true });
   await preview.pressControl('Continue with Apple');
   await preview.captureScreen('welcome-error', "We couldn't sign you in");
-});
 
-test('onboarding from the first step to the first reply', async ({ preview }) => {
-  await preview.openAccount({ subscription: null });
+  await preview.setFakeState('signIn', { isFailing: false });
+  await preview.signIn(await backend.createAccount({ subscription: null }));
   await preview.pressControl('More energy', 'checkbox');
   await preview.pressControl('Better sleep', 'checkbox');
   await preview.captureScreen('onboarding-goals');

@@ -4,6 +4,8 @@ test('Settings, legal texts and sign-out', async ({ preview, page }) => {
   await preview.openAccount({ historyDayCount: 10 });
   await preview.pressControl('Settings');
   await preview.captureScreen('settings', 'Signed in as');
+  await page.getByText('Export all').scrollIntoViewIfNeeded();
+  await preview.captureScreen('settings-data');
   await page.getByText('not a medical device').scrollIntoViewIfNeeded();
   await preview.captureScreen('settings-end');
 
@@ -46,8 +48,16 @@ test('export and deletion while locked', async ({ preview, backend }) => {
   await preview.captureScreen('deletion-error', "We couldn't finish deleting");
 });
 
-test('the app lock', async ({ preview, page }) => {
+test('a rejected write and the app lock', async ({ preview, backend, page }) => {
   await preview.openAccount();
+  await preview.enterText('Journal entry', 'Slept badly, but the walk helped.');
+  backend.dependencies.getCurrentTime = () => new Date(0);
+  await preview.pressControl('Send');
+  await preview.captureScreen('rejected-write-banner', "1 change couldn't be saved");
+  await preview.pressControl('Review');
+  await preview.captureScreen('rejected-write-sheet', 'Not saved');
+  await preview.pressControl('Close');
+
   await preview.pressControl('Settings');
   await preview.pressControl('App lock', 'switch');
   await preview.setFakeState('deviceLock', { result: 'failure' });
@@ -56,14 +66,4 @@ test('the app lock', async ({ preview, page }) => {
     document.dispatchEvent(new Event('visibilitychange'));
   });
   await preview.captureScreen('app-lock', 'Morrow is locked');
-});
-
-test('a rejected write', async ({ preview, backend }) => {
-  await preview.openAccount();
-  backend.dependencies.getCurrentTime = () => new Date(0);
-  await preview.enterText('Journal entry', 'Slept badly, but the walk helped.');
-  await preview.pressControl('Send');
-  await preview.captureScreen('rejected-write-banner', "1 change couldn't be saved");
-  await preview.pressControl('Review');
-  await preview.captureScreen('rejected-write-sheet', 'Not saved');
 });

@@ -114,7 +114,7 @@ function getEnergyLevel({ energy }) {
 }
 
 function describeFigure({ energy, sleepMinutes, steps }) {
-  const sleep = `**${Math.floor(sleepMinutes / 60)} h ${sleepMinutes % 60} min**`;
+  const sleep = `**${Math.floor(sleepMinutes / 60)}\u00a0h\u00a0${sleepMinutes % 60}\u00a0min**`;
   if (sleepMinutes < 390) return `You did all that on ${sleep} of sleep.`;
   if (energy > 3 && sleepMinutes > 440) return `You had ${sleep} of sleep behind you today.`;
   return steps > 10_000 ? `That was **${steps.toLocaleString('en')} steps**, too.` : '';

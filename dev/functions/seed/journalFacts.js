@@ -22,7 +22,7 @@ export const FACTS = {
   job: buildFact('life', 'Works as a designer with a team in Seattle', 'job meetings calls'),
   slump: buildFact('mood', 'Energy tends to dip around 3 pm', 'afternoon slump tired'),
   magnesium: buildFact('supplement', 'Takes 300 mg of magnesium at night', 'dose evening'),
-  omega3: buildFact('supplement', 'Is starting omega-3, 1,000 mg', 'dose fish oil'),
+  omega3: buildFact('supplement', 'Is starting 1,000 mg of omega-3', 'dose fish oil'),
   vitaminD: buildFact('supplement', 'Takes 2,000 IU of vitamin D with breakfast', 'dose morning'),
   coffee: COFFEE_FACT,
   lessCoffee: buildFact(

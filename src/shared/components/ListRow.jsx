@@ -1,9 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, containerPresets, sizes, spacing } from '@/shared/theme';
 import { IconDisc } from './IconDisc';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+/** With larger text than this, the icon gives its width to the words. */
+const MAX_FONT_SCALE_WITH_ICON = 1.4;
 
 /**
  * An icon disc, a title with a subtitle, and `trailing` content. With `onPress` the row is a button
@@ -19,12 +22,14 @@ export function ListRow({
   isFlush = false,
   ...containerProps
 }) {
+  const { fontScale } = useWindowDimensions();
+  const hasIcon = icon && fontScale <= MAX_FONT_SCALE_WITH_ICON;
   const isPressable = Boolean(containerProps.onPress);
   const Container = isPressable ? Touchable : View;
 
   return (
     <Container style={[styles.row, !isFlush && styles.padded]} {...containerProps}>
-      {icon && <IconDisc icon={icon} color={color} isFilled={isIconFilled} />}
+      {hasIcon && <IconDisc icon={icon} color={color} isFilled={isIconFilled} />}
       <View style={containerPresets.fill}>
         <Typography preset="subheading">{title}</Typography>
         {Boolean(subtitle) && <Typography preset="secondary">{subtitle}</Typography>}

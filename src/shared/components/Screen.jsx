@@ -1,83 +1,108 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
-  useKeyboardState,
 } from 'react-native-keyboard-controller';
+import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, containerPresets, spacing } from '@/shared/theme';
+import { colors, containerPresets, sizes, spacing } from '@/shared/theme';
+import { EdgeFade } from './EdgeFade';
 
-function StickyFooter({ onLayout, children }) {
-  const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+/** The scroll distance over which a backdrop fades out while the top edge fades in. */
+const BACKDROP_FADE_DISTANCE = 64;
 
+/** With very large text the footer scrolls, so that it never takes more than half the screen. */
+function StickyFooter({ bottomInset, onHeightChange, children }) {
   return (
     <KeyboardStickyView
-      offset={{ opened: insets.bottom }}
-      onLayout={onLayout}
-      style={[styles.footer, isKeyboardVisible && styles.opaque]}
+      offset={{ opened: bottomInset }}
+      style={[styles.footer, { paddingBottom: bottomInset }]}
     >
-      {children}
+      <EdgeFade edge="bottom" style={styles.footerFade} />
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+        contentContainerStyle={styles.footerContent}
+      >
+        {children}
+      </ScrollView>
     </KeyboardStickyView>
   );
 }
 
 /**
  * The frame of every screen: a fixed `header`, the content, and a `footer` that stays above the
- * keyboard, all inside the safe area. `backdrop` is drawn behind them. A screen with its own list
- * passes `isScrollable={false}`, and a tab passes `hasTabBar`.
+ * keyboard. `backdrop` is drawn behind them. A tab passes `hasTabBar`. A screen with its own list
+ * passes `isScrollable={false}`, and pads the list's end by the bottom inset.
  */
 export function Screen({
   header,
   footer,
   backdrop,
+  scrollRef,
   isScrollable = true,
   hasTabBar = false,
   children,
 }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const safeAreaStyle = { paddingTop: insets.top, paddingBottom: hasTabBar ? 0 : insets.bottom };
+  const scrollProgress = useSharedValue(0);
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - scrollProgress.get() }));
+  const topFadeStyle = useAnimatedStyle(() => ({ opacity: scrollProgress.get() }));
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const paddingBottom = sizes.fade + (footer ? 0 : bottomInset);
+
+  function handleScroll({ nativeEvent }) {
+    const fadeDistance = backdrop ? BACKDROP_FADE_DISTANCE : sizes.fade;
+    scrollProgress.set(clamp(nativeEvent.contentOffset.y / fadeDistance, 0, 1));
+  }
 
   return (
-    <View style={[containerPresets.fill, styles.opaque]}>
-      {backdrop}
-      <View style={[containerPresets.fill, safeAreaStyle]}>
-        {header}
-        {isScrollable ? (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {backdrop && (
+        <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>{backdrop}</Animated.View>
+      )}
+      {header}
+      {isScrollable ? (
+        <View style={containerPresets.fill}>
           <KeyboardAwareScrollView
+            ref={scrollRef}
             bottomOffset={footerHeight + spacing.xxxl}
             keyboardDismissMode="interactive"
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            onScroll={handleScroll}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
           >
             {children}
           </KeyboardAwareScrollView>
-        ) : (
-          <KeyboardAvoidingView behavior="padding" style={containerPresets.fill}>
-            {children}
-          </KeyboardAvoidingView>
-        )}
-        {footer && (
-          <StickyFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-            {footer}
-          </StickyFooter>
-        )}
-      </View>
+          <EdgeFade edge="top" style={topFadeStyle} />
+        </View>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={containerPresets.fill}>
+          {children}
+        </KeyboardAvoidingView>
+      )}
+      {footer && (
+        <StickyFooter bottomInset={bottomInset} onHeightChange={setFooterHeight}>
+          {footer}
+        </StickyFooter>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  opaque: { backgroundColor: colors.screen },
+  screen: { flex: 1, backgroundColor: colors.screen },
   content: {
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.lg,
   },
-  footer: { gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  footer: { maxHeight: '50%', backgroundColor: colors.screen },
+  footerFade: { top: -sizes.fade },
+  footerContent: { gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -1,33 +1,19 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  BottomSheetTextInput,
-} from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@/shared/hooks/useBackHandler';
-import { colors, containerPresets, radius, spacing } from '@/shared/theme';
+import { colors, radius, spacing } from '@/shared/theme';
 import { confirmDiscard } from './ConfirmationHost';
-import { IconButton } from './IconButton';
-import { TextInputContext } from './TextField';
-import { Typography } from './Typography';
-
-const SHEET_INPUT = { Input: BottomSheetTextInput };
+import { SheetContent } from './SheetContent';
+import { SheetBackdrop } from './SheetProvider';
 
 function SheetBackground({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-/**
- * A bottom sheet that is open while it is mounted, with `footer` as its main action. With
- * `hasUnsavedChanges` it cannot be swiped away, and closing it asks for confirmation.
- */
-export function Sheet({ title, footer, hasUnsavedChanges = false, onClose, children }) {
-  const { t } = useTranslation();
+function PresentedSheet({ hasUnsavedChanges = false, onClose, ...contentProps }) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
 
@@ -43,13 +29,7 @@ export function Sheet({ title, footer, hasUnsavedChanges = false, onClose, child
 
   const renderBackdrop = useCallback(
     (backdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.65}
-        pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
-      />
+      <SheetBackdrop {...backdropProps} pressBehavior={hasUnsavedChanges ? 'none' : 'close'} />
     ),
     [hasUnsavedChanges],
   );
@@ -70,26 +50,18 @@ export function Sheet({ title, footer, hasUnsavedChanges = false, onClose, child
       // The closing animation outlives an unmounted sheet, whose ref is null by then.
       onDismiss={() => modalRef.current && onClose()}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          <View style={styles.handle} />
-          <View style={containerPresets.row}>
-            <Typography role="heading" preset="heading" style={containerPresets.fill}>
-              {title}
-            </Typography>
-            <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
-          </View>
-          <TextInputContext value={SHEET_INPUT}>{children}</TextInputContext>
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent {...contentProps} onRequestClose={requestClose} />
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet with a `title`, and `footer` as its pinned action. It is open while it is mounted
+ * and its screen is focused, so it never covers a ringing alarm. With `hasUnsavedChanges` it cannot
+ * be swiped away, and `onClose` is called only after a confirmation.
+ */
+export function Sheet(sheetProps) {
+  return useIsFocused() && <PresentedSheet {...sheetProps} />;
 }
 
 const styles = StyleSheet.create({
@@ -101,13 +73,4 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     borderColor: colors.border,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    borderRadius: radius.full,
-    backgroundColor: colors.outline,
-  },
-  footer: { gap: 10, marginTop: spacing.xs },
 });

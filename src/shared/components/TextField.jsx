@@ -1,8 +1,12 @@
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { colors, containerPresets, spacing, textPresets } from '@/shared/theme';
+import { AlertText } from './AlertText';
 import { Typography } from './Typography';
+
+/** The fraction of the window's height that a growing field can take and still fit above the keyboard. */
+const MAX_HEIGHT_RATIO = 0.22;
 
 /** A Sheet provides its own `Input`, which keeps the sheet above the keyboard. */
 export const TextInputContext = createContext({ Input: TextInput });
@@ -23,6 +27,7 @@ export function TextField({
 }) {
   const { t } = useTranslation();
   const { Input } = use(TextInputContext);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const excessLength = value.length - (lengthLimit ?? Infinity);
   const errorText = excessLength > 0 ? t('common.tooLong', { count: excessLength }) : error;
 
@@ -33,7 +38,7 @@ export function TextField({
           {label}
         </Typography>
         {lengthLimit && (
-          <Typography preset="caption">
+          <Typography preset="caption" color={excessLength > 0 && colors.danger}>
             {t('common.lengthCounter', { length: value.length, limit: lengthLimit })}
           </Typography>
         )}
@@ -50,7 +55,7 @@ export function TextField({
           selectionColor={colors.accent}
           style={[
             styles.input,
-            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && [styles.multilineInput, { maxHeight }],
             isCard && styles.cardInput,
           ]}
           {...inputProps}
@@ -62,9 +67,7 @@ export function TextField({
         )}
       </View>
       {errorText ? (
-        <Typography role="alert" preset="secondary" color={colors.danger}>
-          {errorText}
-        </Typography>
+        <AlertText message={errorText} color={colors.danger} />
       ) : (
         hint && <Typography preset="caption">{hint}</Typography>
       )}
@@ -88,7 +91,7 @@ const styles = StyleSheet.create({
     fontSize: textPresets.body.fontSize,
     color: colors.textPrimary,
   },
-  multilineInput: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 96, textAlignVertical: 'top' },
   card: { ...containerPresets.card, gap: spacing.sm, padding: spacing.lg },
   cardInput: { minHeight: 48, padding: 0 },
   suffix: { paddingRight: 14 },

@@ -7,6 +7,8 @@ import { FadeInView } from './FadeInView';
 import { Typography } from './Typography';
 
 const TOAST_DURATION_MS = 5000;
+/** Leaves the screen's header and its buttons in view. */
+const TOP_OFFSET = 64;
 
 const useToastStore = create(() => ({ toast: null }));
 
@@ -32,7 +34,7 @@ export function ToastHost() {
 
   return (
     toast && (
-      <FadeInView style={[styles.toast, { top: insets.top + spacing.sm }]}>
+      <FadeInView style={[styles.toast, { top: insets.top + TOP_OFFSET }]}>
         <Typography preset="control" isCentered>
           {toast.message}
         </Typography>
@@ -47,9 +49,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: spacing.gutter,
     right: spacing.gutter,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
     backgroundColor: colors.control,
     borderColor: colors.outline,
+    boxShadow: `0 8px 24px ${colors.backdrop}`,
     pointerEvents: 'none',
   },
 });

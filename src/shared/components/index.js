@@ -1,14 +1,17 @@
+export { AlertText } from './AlertText';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { Card } from './Card';
 export { CheckboxCard } from './CheckboxCard';
 export { Chip } from './Chip';
+export { ChipRow } from './ChipRow';
 export {
   cancelConfirmation,
   ConfirmationHost,
   confirmDiscard,
   requestConfirmation,
 } from './ConfirmationHost';
+export { EdgeFade } from './EdgeFade';
 export { ErrorBoundary } from './ErrorBoundary';
 export { FadeInView } from './FadeInView';
 export { FigureRow } from './FigureRow';
@@ -30,6 +33,7 @@ export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export { PulsingView, Skeleton } from './Skeleton';
 export { Sunrise } from './Sunrise';
 export { TextField } from './TextField';

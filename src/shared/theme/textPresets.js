@@ -8,6 +8,7 @@ const tabularFigures = { fontVariant: ['tabular-nums'] };
 
 export const textPresets = {
   clock: createPreset(88, 100, '700', { letterSpacing: -3, ...tabularFigures }),
+  wheel: createPreset(64, 74, '700', { letterSpacing: -2, ...tabularFigures }),
   display: createPreset(48, 56, '800', { letterSpacing: -1.6 }),
   title: createPreset(36, 42, '800', { letterSpacing: -1.2 }),
   statement: createPreset(28, 34, '800', { letterSpacing: -0.8 }),

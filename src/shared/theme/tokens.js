@@ -42,7 +42,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 
 export const radius = { tail: 6, control: 14, bubble: 18, card: 20, sheet: 28, full: 999 };
 
-export const sizes = { touchTarget: 44, button: 56, icon: 20, smallIcon: 14 };
+export const sizes = { touchTarget: 44, button: 56, icon: 20, smallIcon: 14, fade: 16 };
 
 export const durations = { enter: 220, progress: 600 };
 

@@ -31,7 +31,7 @@ export function AppLockGate({ isBypassed, children }) {
 
   return (
     <>
-      <View aria-hidden={isCovered} style={containerPresets.fill}>
+      <View aria-hidden={isCovered} collapsable={false} style={containerPresets.fill}>
         {children}
       </View>
       {isCovered && <LockScreen onUnlock={() => setIsLocked(false)} />}

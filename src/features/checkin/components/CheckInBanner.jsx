@@ -1,14 +1,15 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, ListRow } from '@/shared/components';
+import { Card, IconDisc, Touchable, Typography } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
-import { spacing } from '@/shared/theme';
+import { colors, containerPresets, sizes } from '@/shared/theme';
 import { METRIC_STYLES } from '@/shared/utils/metricStyles';
 import { CheckInSheet } from './CheckInSheet';
 import { useDailyLog } from '../hooks/useDailyLog';
 
-/** Offers today's check-in until it is done. */
+/** Offers today's check-in until it is done. It has the height of a Chip, and fills its row. */
 export function CheckInBanner() {
   const { t } = useTranslation();
   const today = useToday();
@@ -19,15 +20,15 @@ export function CheckInBanner() {
   return (
     <>
       {status !== 'loading' && !dailyLog && (
-        <Card tint={METRIC_STYLES.mood.color} style={styles.card}>
-          <ListRow
-            {...METRIC_STYLES.mood}
-            isFlush
-            title={t('checkin.banner.title')}
-            subtitle={t('checkin.banner.subtitle')}
-            onPress={() => setSheetDate(today)}
-          />
-        </Card>
+        <Touchable onPress={() => setSheetDate(today)} style={styles.touchTarget}>
+          <Card tint={colors.mood} style={styles.card}>
+            <IconDisc {...METRIC_STYLES.mood} isFilled size={22} />
+            <Typography preset="control" style={styles.title}>
+              {t('checkin.banner')}
+            </Typography>
+            <ChevronRight size={sizes.smallIcon} color={colors.textSecondary} />
+          </Card>
+        </Touchable>
       )}
       {sheetDate && <CheckInSheet date={sheetDate} onClose={() => setSheetDate(null)} />}
     </>
@@ -35,5 +36,7 @@ export function CheckInBanner() {
 }
 
 const styles = StyleSheet.create({
-  card: { marginVertical: spacing.xs, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
+  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  card: { ...containerPresets.row, gap: 0, padding: 6 },
+  title: { flexGrow: 1, marginLeft: 6 },
 });

@@ -1,5 +1,8 @@
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { Button, requestConfirmation, Sheet, Typography } from '@/shared/components';
+import { View } from 'react-native';
+import { Button, IconButton, requestConfirmation, Sheet, Typography } from '@/shared/components';
+import { containerPresets } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { CheckInFields } from './CheckInFields';
 import { useCheckInForm } from '../hooks/useCheckInForm';
@@ -34,17 +37,18 @@ export function CheckInSheet({ date, entry, onClose }) {
       hasUnsavedChanges={form.isDirty}
       onClose={onClose}
       footer={
-        <>
+        <View style={containerPresets.row}>
+          {entry && (
+            <IconButton icon={Trash} label={t('checkin.delete.action')} onPress={confirmDeletion} />
+          )}
           <Button
             label={t('checkin.save')}
             haptic="success"
             isDisabled={form.isEmpty || form.isSubmitting}
             onPress={form.createSubmitHandler(saveCheckIn)}
+            style={containerPresets.fill}
           />
-          {entry && (
-            <Button variant="plain" label={t('checkin.delete.action')} onPress={confirmDeletion} />
-          )}
-        </>
+        </View>
       }
     >
       <Typography preset="label">{formatDate(date, 'weekdayDayMonth')}</Typography>

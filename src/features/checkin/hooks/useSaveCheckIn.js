@@ -1,5 +1,6 @@
 import { useUser } from '@/shared/hooks/useUser';
 import { createEntryIdentity } from '@/shared/utils/createEntryIdentity';
+import { useSession } from '@/storage/SessionContext';
 import {
   buildCheckInCorrection,
   buildCheckInCreation,
@@ -9,11 +10,12 @@ import { useCheckInWrite } from './useCheckInWrite';
 
 /** Returns functions that queue a check-in and resolve to whether it is stored. */
 export function useSaveCheckIn() {
+  const session = useSession();
   const { coachStyle } = useUser();
   const enqueueCheckInWrite = useCheckInWrite();
 
   function postCheckIn(date, checkIn) {
-    const entry = { ...createEntryIdentity(), localDate: date, checkIn };
+    const entry = { ...createEntryIdentity(session), localDate: date, checkIn };
     return enqueueCheckInWrite({
       date,
       text: getCheckInText(checkIn),

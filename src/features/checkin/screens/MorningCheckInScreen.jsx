@@ -2,19 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, NavigationBar, Screen, Sunrise, Typography } from '@/shared/components';
-import { useToday } from '@/shared/hooks/useClock';
+import { useClock, useToday } from '@/shared/hooks/useClock';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
 import { colors, spacing } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
+import { getDeviceTimeZone } from '@/shared/utils/device';
+import { getLocalTime } from '@morrow/functions/domain/timeZones';
 import { CheckInFields } from '../components/CheckInFields';
 import { SleepSummary } from '../components/SleepSummary';
 import { useCheckInForm } from '../hooks/useCheckInForm';
 import { useSaveCheckIn } from '../hooks/useSaveCheckIn';
+import { getDayPeriod } from '../utils/getDayPeriod';
 
 export function MorningCheckInScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const today = useToday();
+  const dayPeriod = useClock((now) => getDayPeriod(getLocalTime(now, getDeviceTimeZone())));
   const { postCheckIn } = useSaveCheckIn();
   const form = useCheckInForm();
   const allowExit = useDiscardGuard(form.isDirty);
@@ -60,7 +64,7 @@ export function MorningCheckInScreen({ navigation }) {
     >
       <View style={styles.greeting}>
         <Typography role="heading" preset="title">
-          {t('checkin.morning.greeting')}
+          {t(`checkin.morning.greetings.${dayPeriod}`)}
         </Typography>
       </View>
       <SleepSummary date={today} />

@@ -1,4 +1,5 @@
 import Brain from 'lucide-react-native/icons/brain';
+import Compass from 'lucide-react-native/icons/compass';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,6 +13,7 @@ import {
 } from '@/shared/components';
 import { useUpdateUser, useUser } from '@/shared/hooks/useUser';
 import { colors } from '@/shared/theme';
+import { CoachGoalsSheet } from '../components/CoachGoalsSheet';
 import { CoachStylePicker } from '../components/CoachStylePicker';
 
 export function CoachStyleScreen({ navigation }) {
@@ -19,6 +21,7 @@ export function CoachStyleScreen({ navigation }) {
   const user = useUser();
   const updateUser = useUpdateUser();
   const [coachStyle, setCoachStyle] = useState(user.coachStyle);
+  const [isGoalsSheetOpen, setIsGoalsSheetOpen] = useState(false);
   const isCurrentStyle = coachStyle === user.coachStyle;
 
   async function switchCoach() {
@@ -42,6 +45,13 @@ export function CoachStyleScreen({ navigation }) {
       <CoachStylePicker value={coachStyle} onChange={setCoachStyle} />
       <ListGroup>
         <ListRow
+          icon={Compass}
+          color={colors.accent}
+          title={t('coach.goals.title')}
+          subtitle={user.goalsText || t('coach.goals.empty')}
+          onPress={() => setIsGoalsSheetOpen(true)}
+        />
+        <ListRow
           icon={Brain}
           color={colors.weight}
           title={t('coach.memory.title')}
@@ -49,6 +59,7 @@ export function CoachStyleScreen({ navigation }) {
           onPress={() => navigation.navigate('Memory')}
         />
       </ListGroup>
+      {isGoalsSheetOpen && <CoachGoalsSheet onClose={() => setIsGoalsSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -32,9 +32,14 @@ const styles = StyleSheet.create({
   },
 });
 
+const LIST_CONTENT_STYLE = { flex: undefined, flexShrink: 1 };
+
 const markdownStyles = StyleSheet.create({
   body: { ...textPresets.body, gap: spacing.sm },
   paragraph: { marginTop: 0, marginBottom: 0 },
+  // The default `flex: 1` has no width in a bubble that is sized by its content.
+  bullet_list_content: LIST_CONTENT_STYLE,
+  ordered_list_content: LIST_CONTENT_STYLE,
   heading1: textPresets.subheading,
   heading2: textPresets.subheading,
   heading3: textPresets.subheading,

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton, Typography } from '@/shared/components';
 import { useLocalValue } from '@/shared/hooks/useLocalValue';
 import { colors, containerPresets, sizes, spacing, textPresets } from '@/shared/theme';
@@ -15,6 +15,8 @@ import { useSendEntry } from '../hooks/useSendEntry';
 import { useVoiceDrafts } from '../hooks/useVoiceDrafts';
 
 const COUNTER_THRESHOLD = MAX_ENTRY_LENGTH * 0.9;
+/** The fraction of the window's height that the input can take and still fit above the keyboard. */
+const MAX_HEIGHT_RATIO = 0.16;
 
 function LengthCounter({ length }) {
   const { t } = useTranslation();
@@ -37,6 +39,7 @@ export function Composer({ inputRef, onSend }) {
   const voiceDrafts = useVoiceDrafts().drafts;
   const [openDraftId, setOpenDraftId] = useState(null);
   const openDraft = voiceDrafts.find(({ id }) => id === openDraftId);
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const text = draft.trim();
 
   async function sendDraft() {
@@ -66,7 +69,7 @@ export function Composer({ inputRef, onSend }) {
             maxFontSizeMultiplier={2}
             value={draft}
             onChangeText={saveDraft}
-            style={styles.input}
+            style={[styles.input, { maxHeight }]}
           />
         </VoiceRecorder>
         {text !== '' && (
@@ -87,7 +90,7 @@ export function Composer({ inputRef, onSend }) {
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: spacing.xs, paddingVertical: spacing.sm },
+  composer: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   controls: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -100,7 +103,6 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
-    maxHeight: 132,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingVertical: 10,

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { COACH_APPEARANCE } from '@/features/coach/utils/coachAppearance';
 import { Chip, MessageView } from '@/shared/components';
 import { useLocalValue } from '@/shared/hooks/useLocalValue';
@@ -21,27 +21,21 @@ export function EmptyThread({ onSelectStarter }) {
   }
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <MessageView
-        {...COACH_APPEARANCE[coachStyle]}
-        title={t('journal.empty.title')}
-        message={t('journal.empty.message')}
-      >
-        <View style={containerPresets.centered}>
-          {starters.map((starter) => (
-            <Chip
-              key={starter}
-              label={`${starter}…`}
-              color={colors.textSecondary}
-              onPress={() => selectStarter(starter)}
-            />
-          ))}
-        </View>
-      </MessageView>
-    </ScrollView>
+    <MessageView
+      {...COACH_APPEARANCE[coachStyle]}
+      title={t('journal.empty.title')}
+      message={t('journal.empty.message')}
+    >
+      <View style={containerPresets.centered}>
+        {starters.map((starter) => (
+          <Chip
+            key={starter}
+            label={`${starter}…`}
+            color={colors.textSecondary}
+            onPress={() => selectStarter(starter)}
+          />
+        ))}
+      </View>
+    </MessageView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

@@ -28,7 +28,7 @@ export function EntryPhoto({ mediaPath, isExpanded = false }) {
     return (
       <Image
         source={{ uri }}
-        accessible
+        accessible={isExpanded}
         accessibilityLabel={t('journal.kinds.photo')}
         recyclingKey={mediaPath}
         contentFit={isExpanded ? 'contain' : 'cover'}

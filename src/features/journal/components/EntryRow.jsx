@@ -6,16 +6,17 @@ import { ReplyContextLink } from '@/features/memory/components/ReplyContextLink'
 import { CrisisHelpCard } from '@/features/safety/components/CrisisHelpCard';
 import { SuggestionCards } from '@/features/suggestions/components/SuggestionCards';
 import { FadeInView, Typography } from '@/shared/components';
-import { applyOpacity, colors, spacing } from '@/shared/theme';
+import { applyOpacity, colors, sizes, spacing } from '@/shared/theme';
 import { CoachBubble } from './CoachBubble';
 import { EntryTouchable } from './EntryTouchable';
 import { ReplyProgress } from './ReplyProgress';
 import { UserBubble } from './UserBubble';
 
 function EntryContent({ entry, onOpenMenu }) {
+  const { t } = useTranslation();
   if (entry.author === 'coach') {
     return (
-      <EntryTouchable onOpenMenu={onOpenMenu}>
+      <EntryTouchable accessibilityHint={t('journal.replyHint')} onOpenMenu={onOpenMenu}>
         <CoachBubble text={entry.text} />
       </EntryTouchable>
     );
@@ -59,7 +60,7 @@ export const EntryRow = memo(function EntryRow({ entry, isFocused, onOpenMenu })
 
 const styles = StyleSheet.create({
   row: { gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: 5 },
-  focusedRow: { backgroundColor: applyOpacity(colors.accent, 0.14) },
+  focusedRow: { paddingVertical: sizes.fade, backgroundColor: applyOpacity(colors.accent, 0.14) },
   editedLabel: { alignSelf: 'flex-end', marginTop: -6 },
   centeredLabel: { alignSelf: 'center' },
 });

@@ -1,6 +1,6 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet, TextField } from '@/shared/components';
+import { Button, FormTextField, Sheet } from '@/shared/components';
 import { hasValidText, TEXT_LIMITS } from '@morrow/functions/domain/entries';
 
 /** A form for the text of `entry`, below `children`. An entry without `text` is an unsent draft. */
@@ -27,20 +27,13 @@ export function EntryTextSheet({ entry, title, submitLabel, onSubmit, onClose, c
       }
     >
       {children}
-      <Controller
+      <FormTextField
+        multiline
         control={control}
         name="text"
-        rules={{ validate: (text) => hasValidText({ kind, text }) }}
-        render={({ field, fieldState }) => (
-          <TextField
-            multiline
-            label={t(`journal.textLabels.${kind}`)}
-            value={field.value}
-            onChangeText={field.onChange}
-            lengthLimit={TEXT_LIMITS[kind].maxLength}
-            error={fieldState.invalid && t('journal.edit.empty')}
-          />
-        )}
+        label={t(`journal.textLabels.${kind}`)}
+        lengthLimit={TEXT_LIMITS[kind].maxLength}
+        validate={(text) => hasValidText({ kind, text }) || t('journal.edit.empty')}
       />
     </Sheet>
   );

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { AlarmChip } from '@/features/alarm/components/AlarmChip';
 import { CheckInBanner } from '@/features/checkin/components/CheckInBanner';
 import { CoachStyleChip } from '@/features/coach/components/CoachStyleChip';
 import { WeeklyCardNotice } from '@/features/insights/components/WeeklyCardNotice';
-import { IconButton, TitleBar } from '@/shared/components';
-import { spacing } from '@/shared/theme';
+import { ChipRow, IconButton, TitleBar } from '@/shared/components';
 
 /** The title, with the chips and the check-in banner, which give their space to the keyboard. */
 export function JournalHeader() {
@@ -32,18 +31,14 @@ export function JournalHeader() {
         />
       </TitleBar>
       <View style={isKeyboardVisible && styles.hidden}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipRow>
           <CoachStyleChip />
           <AlarmChip />
-          <WeeklyCardNotice />
-        </ScrollView>
-        <View style={styles.banner}>
+        </ChipRow>
+        <ChipRow>
           <CheckInBanner />
-        </View>
+          <WeeklyCardNotice />
+        </ChipRow>
       </View>
     </>
   );
@@ -51,6 +46,4 @@ export function JournalHeader() {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  banner: { paddingHorizontal: spacing.gutter },
 });

@@ -17,7 +17,12 @@ export function LatestThread({ thread, ref }) {
 
   return (
     <>
-      <Thread thread={thread} maintainVisibleContentPosition={SCROLL_ANCHORING} {...listProps} />
+      <Thread
+        thread={thread}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
       {isFarFromEnd && (
         <FadeInView style={styles.scrollButton}>
           <IconButton icon={ArrowDown} label={t('journal.scrollToLatest')} onPress={scrollToEnd} />
@@ -28,5 +33,6 @@ export function LatestThread({ thread, ref }) {
 }
 
 const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
   scrollButton: { position: 'absolute', alignSelf: 'center', bottom: spacing.sm },
 });

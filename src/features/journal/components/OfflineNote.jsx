@@ -19,5 +19,5 @@ export function OfflineNote() {
 }
 
 const styles = StyleSheet.create({
-  note: { alignSelf: 'center', marginHorizontal: spacing.gutter, marginTop: spacing.xs },
+  note: { alignSelf: 'center', marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 });

@@ -4,8 +4,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, MessageView, Notice, Skeleton } from '@/shared/components';
-import { colors, spacing } from '@/shared/theme';
+import { colors, sizes, spacing } from '@/shared/theme';
 import { SearchResult } from './SearchResult';
 import { useEntrySearch } from '../hooks/useEntrySearch';
 
@@ -46,6 +47,7 @@ function SearchFooter({ status, loadMore, refetch }) {
 
 export function SearchResults({ searchText }) {
   const { entries, ...search } = useEntrySearch(searchText);
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.sm;
 
   if (search.status === 'idle') return <SearchMessage icon={Search} name="prompt" />;
   if (search.status === 'complete' && entries.length === 0) {
@@ -61,12 +63,12 @@ export function SearchResults({ searchText }) {
       ListFooterComponent={<SearchFooter {...search} />}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.results}
+      contentContainerStyle={[styles.results, { paddingBottom }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   message: { flexGrow: 1 },
-  results: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  results: { paddingHorizontal: spacing.gutter, paddingTop: sizes.fade },
 });

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
 import { spacing } from '@/shared/theme';
@@ -10,6 +10,9 @@ import { EntryMenu } from './EntryMenu';
 import { EntryRow } from './EntryRow';
 import { ThreadEdge } from './ThreadEdge';
 import { buildThreadRows } from '../utils/buildThreadRows';
+
+/** FlashList opens at the top of its last row, which would hide the end of a tall entry. */
+const END_ROW = { type: 'end', key: 'end' };
 
 function DateHeading({ date }) {
   return (
@@ -33,7 +36,7 @@ export function Thread({ thread, focusedEntryId, ...listProps }) {
   const { entries, older, newer } = thread;
   const [menuEntry, setMenuEntry] = useState(null);
   const rows = useMemo(
-    () => buildThreadRows(entries, { hasOlderEntries: older.hasMore }),
+    () => [...buildThreadRows(entries, { hasOlderEntries: older.hasMore }), END_ROW],
     [entries, older.hasMore],
   );
   const [focusedIndex] = useState(() => rows.findIndex((row) => row.key === focusedEntryId));
@@ -42,6 +45,7 @@ export function Thread({ thread, focusedEntryId, ...listProps }) {
     ({ item: row }) => {
       if (row.type === 'date') return <DateHeading date={row.date} />;
       if (row.type === 'disclaimer') return <Disclaimer />;
+      if (row === END_ROW) return <View style={styles.end} />;
       const isFocused = row.key === focusedEntryId;
       return <EntryRow entry={row.entry} isFocused={isFocused} onOpenMenu={setMenuEntry} />;
     },
@@ -77,6 +81,7 @@ export function Thread({ thread, focusedEntryId, ...listProps }) {
 }
 
 const styles = StyleSheet.create({
+  end: { height: spacing.sm },
   dateHeading: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   disclaimer: {
     paddingHorizontal: spacing.gutter,

@@ -1,16 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { QueryBoundary, Skeleton } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 
-/** A QueryBoundary that fills the space of a thread. */
+/** A QueryBoundary that fills the space of a thread, and scrolls if it does not fit. */
 export function ThreadBoundary({ query, children }) {
   return (
-    <QueryBoundary query={query} skeleton={<Skeleton style={styles.skeleton} />}>
-      {children}
-    </QueryBoundary>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <QueryBoundary query={query} skeleton={<Skeleton style={styles.skeleton} />}>
+        {children}
+      </QueryBoundary>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flex: 1, padding: spacing.gutter, overflow: 'hidden' },
+  content: { flexGrow: 1 },
+  skeleton: { padding: spacing.gutter },
 });

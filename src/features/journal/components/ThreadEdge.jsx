@@ -37,5 +37,5 @@ export function ThreadEdge({ edge }) {
 }
 
 const styles = StyleSheet.create({
-  edge: { paddingVertical: spacing.md },
+  edge: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });

@@ -1,8 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Chip } from '@/shared/components';
-import { colors, spacing } from '@/shared/theme';
+import { Chip, ChipRow } from '@/shared/components';
+import { colors } from '@/shared/theme';
 import { formatDuration } from '../utils/recordingFormats';
 
 export function VoiceDraftChips({ drafts, onSelect }) {
@@ -10,12 +9,7 @@ export function VoiceDraftChips({ drafts, onSelect }) {
   if (drafts.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow>
       {drafts.map((draft) => (
         <Chip
           key={draft.id}
@@ -25,10 +19,6 @@ export function VoiceDraftChips({ drafts, onSelect }) {
           onPress={() => onSelect(draft.id)}
         />
       ))}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-});

@@ -1,7 +1,10 @@
+import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Button,
+  IconButton,
   Notice,
   requestConfirmation,
   Sheet,
@@ -9,7 +12,7 @@ import {
   TextField,
   Typography,
 } from '@/shared/components';
-import { colors } from '@/shared/theme';
+import { colors, containerPresets } from '@/shared/theme';
 import { getErrorText } from '@/shared/utils/getErrorText';
 import { hasValidText, TEXT_LIMITS } from '@morrow/functions/domain/entries';
 import { AudioPlayer } from './AudioPlayer';
@@ -87,19 +90,19 @@ export function VoiceDraftSheet({ draft, onSend, onClose }) {
       title={t('journal.kinds.voice')}
       onClose={onClose}
       footer={
-        <>
+        <View style={containerPresets.row}>
+          <IconButton
+            icon={Trash}
+            label={t('journal.voice.discard.action')}
+            onPress={confirmDiscard}
+          />
           <Button
             label={t('journal.voice.send')}
             isDisabled={!hasValidText(draft)}
             onPress={sendDraft}
+            style={containerPresets.fill}
           />
-          <Button
-            isCompact
-            variant="plain"
-            label={t('journal.voice.discard.action')}
-            onPress={confirmDiscard}
-          />
-        </>
+        </View>
       }
     >
       <AudioPlayer recording={draft} />

@@ -27,8 +27,8 @@ export function useAutoScroll() {
     const previous = previousScrollRef.current;
     previousScrollRef.current = { offset, maxOffset };
 
-    // Shrinking content lowers the offset too, without any gesture.
-    const isScrollingUp = offset < previous.offset && maxOffset >= previous.maxOffset;
+    // Resizing content can lower the offset too, as when a new entry pushes out the oldest one.
+    const isScrollingUp = offset < previous.offset && maxOffset === previous.maxOffset;
     if (maxOffset - offset < END_THRESHOLD) isEnabledRef.current = true;
     else if (isScrollingUp) isEnabledRef.current = false;
     setIsFarFromEnd(!isEnabledRef.current && maxOffset - offset > layoutMeasurement.height);

@@ -12,16 +12,18 @@ import { buildUserEntry } from '@morrow/functions/domain/entries';
 export function useSendEntry() {
   const { t } = useTranslation();
   const { mediaFiles } = useServices();
-  const { uid } = useSession();
+  const session = useSession();
   const { coachStyle } = useUser();
   const enqueueWrite = useEnqueueWrite();
   const guardStorage = useStorageGuard();
 
   return async function sendEntry(content) {
-    const body = { ...createEntryIdentity(), ...content, text: content.text.trim() };
+    const body = { ...createEntryIdentity(session), ...content, text: content.text.trim() };
     const entry = buildUserEntry(body, coachStyle);
     const uploadPath = entry.photoUrl ?? entry.audioUrl;
-    if (uploadPath && !(await guardStorage(mediaFiles.retainFile(uid, uploadPath)))) return false;
+    if (uploadPath && !(await guardStorage(mediaFiles.retainFile(session.uid, uploadPath)))) {
+      return false;
+    }
 
     return enqueueWrite({
       call: { name: 'postEntry', body },

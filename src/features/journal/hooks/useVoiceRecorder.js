@@ -20,18 +20,18 @@ const MIN_DURATION_MS = 700;
 export function useVoiceRecorder({ onFinish }) {
   const { t } = useTranslation();
   const { audio, mediaFiles, crashReporter } = useServices();
-  const { uid } = useSession();
+  const session = useSession();
   const { addDraft } = useVoiceDrafts();
   const [progress, setProgress] = useState(null);
   const requestStopRef = useRef(null);
 
   async function saveRecording({ uri, stopReason, ...recording }) {
-    const draft = { ...createEntryIdentity(), kind: 'voice', text: '', ...recording };
-    await mediaFiles.importFile(uid, getMediaPath(draft), uri);
+    const draft = { ...createEntryIdentity(session), kind: 'voice', text: '', ...recording };
+    await mediaFiles.importFile(session.uid, getMediaPath(draft), uri);
 
     if (stopReason === 'cancelled' || draft.durationMs < MIN_DURATION_MS) {
       if (stopReason === 'finished') showToast(t('journal.voice.tooShort'));
-      await mediaFiles.deleteFile(uid, getMediaPath(draft));
+      await mediaFiles.deleteFile(session.uid, getMediaPath(draft));
       return;
     }
     await addDraft(draft);

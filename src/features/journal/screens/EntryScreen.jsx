@@ -1,9 +1,11 @@
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MessageView, NavigationBar, Screen } from '@/shared/components';
-import { useToday } from '@/shared/hooks/useClock';
-import { formatRelativeDate } from '@/shared/utils/dateFormats';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EdgeFade, MessageView, NavigationBar, Screen } from '@/shared/components';
+import { containerPresets } from '@/shared/theme';
+import { formatDate } from '@/shared/utils/dateFormats';
 import { useDocuments } from '@/storage/useDocuments';
 import { COLLECTIONS } from '@morrow/functions/domain/documents';
 import { Thread } from '../components/Thread';
@@ -12,6 +14,7 @@ import { useThread } from '../hooks/useThread';
 import { RECENT_ENTRIES_QUERY } from '../utils/entryQueries';
 
 function FocusedThread({ entry, isRecent }) {
+  const paddingBottom = useSafeAreaInsets().bottom;
   // The recent page is on the device, so an entry in it opens offline too.
   const [anchorTime] = useState(isRecent ? undefined : entry.createdAt);
   const thread = useThread(anchorTime);
@@ -19,7 +22,10 @@ function FocusedThread({ entry, isRecent }) {
   if (thread.status === 'ready' && !hasLoaded) setHasLoaded(true);
 
   return hasLoaded ? (
-    <Thread thread={thread} focusedEntryId={entry.id} />
+    <View style={containerPresets.fill}>
+      <Thread thread={thread} focusedEntryId={entry.id} contentContainerStyle={{ paddingBottom }} />
+      <EdgeFade edge="top" />
+    </View>
   ) : (
     <ThreadBoundary query={thread} />
   );
@@ -28,12 +34,11 @@ function FocusedThread({ entry, isRecent }) {
 /** The thread, opened at `route.params.entryId`. */
 export function EntryScreen({ route }) {
   const { t } = useTranslation();
-  const today = useToday();
   const { entryId } = route.params;
   const recentEntry = useDocuments(RECENT_ENTRIES_QUERY).documents.find(({ id }) => id === entryId);
   const query = useDocuments({ collection: COLLECTIONS.entries, id: entryId, isTransient: true });
   const entry = recentEntry ?? (query.status === 'ready' ? query.documents[0] : undefined);
-  const title = entry ? formatRelativeDate(entry.localDate, today) : t('journal.title');
+  const title = entry ? formatDate(entry.localDate, 'dayMonthYear') : t('journal.title');
 
   return (
     <Screen isScrollable={false} header={<NavigationBar title={title} />}>

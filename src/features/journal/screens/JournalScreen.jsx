@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Screen } from '@/shared/components';
+import { EdgeFade, Screen } from '@/shared/components';
 import { containerPresets } from '@/shared/theme';
 import { Composer } from '../components/Composer';
 import { EmptyThread } from '../components/EmptyThread';
@@ -25,6 +25,8 @@ export function JournalScreen() {
             <EmptyThread onSelectStarter={() => inputRef.current?.focus()} />
           </ThreadBoundary>
         )}
+        <EdgeFade edge="top" />
+        <EdgeFade edge="bottom" />
       </View>
       <OfflineNote />
       <Composer inputRef={inputRef} onSend={() => threadRef.current?.scrollToEnd()} />

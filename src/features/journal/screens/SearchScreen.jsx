@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavigationBar, Screen, SearchField } from '@/shared/components';
+import { View } from 'react-native';
+import { EdgeFade, NavigationBar, Screen, SearchField } from '@/shared/components';
+import { containerPresets } from '@/shared/theme';
 import { MAX_SEARCH_LENGTH } from '@morrow/functions/domain/searchTerms';
 import { SearchResults } from '../components/SearchResults';
 
@@ -22,7 +24,10 @@ export function SearchScreen() {
 
   return (
     <Screen isScrollable={false} header={header}>
-      <SearchResults searchText={searchText.trim()} />
+      <View style={containerPresets.fill}>
+        <SearchResults searchText={searchText.trim()} />
+        <EdgeFade edge="top" />
+      </View>
     </Screen>
   );
 }

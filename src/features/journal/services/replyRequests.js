@@ -19,12 +19,13 @@ function setRequest(entryId, request) {
 export async function requestReply({ api, cache }, entryId) {
   let text = '';
   setRequest(entryId, { text });
+  const commitResponse = cache.startRequest();
   try {
     const { changes } = await api.streamRoute('streamCoachReply', { entryId }, (chunk) => {
       text += chunk;
       setRequest(entryId, { text });
     });
-    cache.commitChanges(changes);
+    commitResponse(changes);
     // Runs after the cache's observers, so the streamed text stays until the stored reply renders.
     notifyManager.schedule(() => setRequest(entryId, null));
   } catch (error) {

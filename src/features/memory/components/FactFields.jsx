@@ -2,7 +2,14 @@ import Pin from 'lucide-react-native/icons/pin';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LabeledSwitch, ListGroup, ListRow, Section, TextField } from '@/shared/components';
+import {
+  FormTextField,
+  LabeledSwitch,
+  ListGroup,
+  ListRow,
+  Section,
+  Typography,
+} from '@/shared/components';
 import { colors, containerPresets } from '@/shared/theme';
 import {
   FACT_CATEGORIES,
@@ -13,26 +20,18 @@ import { CategoryChips } from './CategoryChips';
 
 export function FactFields({ control }) {
   const { t } = useTranslation();
-  const { field: text, fieldState } = useController({
-    control,
-    name: 'text',
-    rules: {
-      maxLength: MAX_FACT_LENGTH,
-      validate: (value) => value.trim() !== '' || t('memory.fact.textRequired'),
-    },
-  });
   const { field: category } = useController({ control, name: 'category' });
   const { field: isPinned } = useController({ control, name: 'isPinned' });
 
   return (
     <>
-      <TextField
+      <FormTextField
         multiline
+        control={control}
+        name="text"
         label={t('memory.fact.text')}
         lengthLimit={MAX_FACT_LENGTH}
-        value={text.value}
-        error={fieldState.error?.message}
-        onChangeText={text.onChange}
+        validate={(text) => text.trim() !== '' || t('memory.fact.textRequired')}
       />
       <Section title={t('memory.fact.category')}>
         <View role="radiogroup" style={containerPresets.chipRow}>
@@ -48,7 +47,6 @@ export function FactFields({ control }) {
           icon={Pin}
           color={colors.accent}
           title={t('memory.fact.pin')}
-          subtitle={t('memory.fact.pinHint', { count: PINNED_SLOT_COUNT })}
           trailing={
             <LabeledSwitch
               label={t('memory.fact.pin')}
@@ -58,6 +56,9 @@ export function FactFields({ control }) {
           }
         />
       </ListGroup>
+      <Typography preset="caption">
+        {t('memory.fact.pinHint', { count: PINNED_SLOT_COUNT })}
+      </Typography>
     </>
   );
 }

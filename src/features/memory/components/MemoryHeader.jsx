@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { PageHeading } from '@/shared/components';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow, PageHeading } from '@/shared/components';
 import { SearchField } from '@/shared/components/SearchField';
 import { spacing } from '@/shared/theme';
 import { FACT_CATEGORIES } from '@morrow/functions/domain/facts';
@@ -24,25 +24,17 @@ export function MemoryHeader({ factCount, filter }) {
           onChangeText={filter.setSearchText}
         />
       </View>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('memory.fact.category')}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.categories}
-      >
+      <ChipRow role="radiogroup" aria-label={t('memory.fact.category')}>
         <CategoryChips
           categories={FILTER_CATEGORIES}
           value={filter.category}
           onChange={filter.setCategory}
         />
-      </ScrollView>
+      </ChipRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
-  categories: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

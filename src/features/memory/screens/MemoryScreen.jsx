@@ -2,15 +2,17 @@ import { FlashList } from '@shopify/flash-list';
 import Brain from 'lucide-react-native/icons/brain';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  EdgeFade,
   MessageView,
   NavigationBar,
   PageHeading,
   QueryBoundary,
   Screen,
 } from '@/shared/components';
-import { colors, spacing } from '@/shared/theme';
+import { colors, containerPresets, spacing } from '@/shared/theme';
 import { isCurrentFact } from '@morrow/functions/domain/facts';
 import { FactListItem } from '../components/FactListItem';
 import { MemoryHeader } from '../components/MemoryHeader';
@@ -28,6 +30,7 @@ export function MemoryScreen({ navigation }) {
   const { t } = useTranslation();
   const { facts, ...loadState } = useFacts();
   const filter = useFactFilter(facts);
+  const insets = useSafeAreaInsets();
 
   if (facts.length === 0) {
     return (
@@ -64,19 +67,23 @@ export function MemoryScreen({ navigation }) {
 
   return (
     <Screen header={<NavigationBar />} isScrollable={false}>
-      <FlashList
-        data={filter.rows}
-        renderItem={renderRow}
-        keyExtractor={(row) => row.fact.id}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        ListHeaderComponent={
-          <MemoryHeader factCount={facts.filter(isCurrentFact).length} filter={filter} />
-        }
-        ListFooterComponent={listFooter}
-        ListFooterComponentStyle={styles.footer}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
+      <View style={containerPresets.fill}>
+        <FlashList
+          data={filter.rows}
+          renderItem={renderRow}
+          keyExtractor={(row) => row.fact.id}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          ListHeaderComponent={
+            <MemoryHeader factCount={facts.filter(isCurrentFact).length} filter={filter} />
+          }
+          ListFooterComponent={listFooter}
+          ListFooterComponentStyle={styles.footer}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingTop: spacing.xs, paddingBottom: insets.bottom }}
+        />
+        <EdgeFade edge="top" />
+      </View>
     </Screen>
   );
 }

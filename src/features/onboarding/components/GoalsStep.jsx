@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { LegalLinks } from '@/features/legal/components/LegalLinks';
 import { CrisisHelpCard } from '@/features/safety/components/CrisisHelpCard';
 import {
@@ -37,6 +37,7 @@ export function GoalsStep({ header, answers, onChangeAnswers, onComplete }) {
   const updateUser = useUpdateUser();
   const [hasConsented, setHasConsented] = useState(Boolean(user.processingConsent));
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollRef = useRef(null);
   const { selectedOptions, freeText } = answers;
   const getOptionLabel = (option) => t(`onboarding.goals.options.${option}`);
 
@@ -48,10 +49,17 @@ export function GoalsStep({ header, answers, onChangeAnswers, onComplete }) {
     });
   }
 
-  async function submitGoals() {
-    setIsSubmitted(true);
-    if (!hasConsented) return;
+  function scrollToConsent() {
+    scrollRef.current.scrollToEnd();
+  }
 
+  function requireConsent() {
+    Keyboard.dismiss();
+    setIsSubmitted(true);
+    scrollToConsent();
+  }
+
+  async function submitGoals() {
     const isStored = await updateUser({
       goalsText: [...selectedOptions.map(getOptionLabel), freeText.trim()]
         .filter(Boolean)
@@ -65,18 +73,15 @@ export function GoalsStep({ header, answers, onChangeAnswers, onComplete }) {
   }
 
   const footer = (
-    <>
-      {isSubmitted && !hasConsented && <Notice message={t('onboarding.goals.consentRequired')} />}
-      <Button
-        label={t('common.continue')}
-        isDisabled={freeText.length > MAX_FREE_TEXT_LENGTH}
-        onPress={submitGoals}
-      />
-    </>
+    <Button
+      label={t('common.continue')}
+      isDisabled={freeText.length > MAX_FREE_TEXT_LENGTH}
+      onPress={hasConsented ? submitGoals : requireConsent}
+    />
   );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={footer} scrollRef={scrollRef}>
       <PageHeading title={t('onboarding.goals.title')} subtitle={t('onboarding.goals.subtitle')} />
       <View style={containerPresets.chipRow}>
         {Object.entries(OPTION_COLORS).map(([option, color]) => (
@@ -103,6 +108,11 @@ export function GoalsStep({ header, answers, onChangeAnswers, onComplete }) {
         value={hasConsented}
         onChange={setHasConsented}
       />
+      {isSubmitted && !hasConsented && (
+        <View onLayout={scrollToConsent}>
+          <Notice message={t('onboarding.goals.consentRequired')} />
+        </View>
+      )}
       <LegalLinks />
     </Screen>
   );

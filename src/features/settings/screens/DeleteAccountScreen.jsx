@@ -27,7 +27,14 @@ export function DeleteAccountScreen({ navigation, route }) {
 
   const footer = (
     <>
-      {isError && <Notice color={colors.danger} message={t('settings.deletion.failed')} />}
+      <TextField
+        label={t('settings.deletion.confirmationLabel')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={confirmationText}
+        error={isError && t('settings.deletion.failed')}
+        onChangeText={setConfirmationText}
+      />
       <Button
         variant="danger"
         label={t(isError ? 'common.retry' : 'settings.deletion.confirm')}
@@ -53,13 +60,6 @@ export function DeleteAccountScreen({ navigation, route }) {
           onPress={() => navigation.navigate('Export')}
         />
       </ListGroup>
-      <TextField
-        label={t('settings.deletion.confirmationLabel')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        value={confirmationText}
-        onChangeText={setConfirmationText}
-      />
     </Screen>
   );
 }

@@ -5,6 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, NavigationBar, Screen, Sunrise } from '@/shared/components';
 
+/** The height of the navigation bar and of the Screen's spacing above `children`. */
+const CONTENT_OFFSET = 72;
+
 /** A Screen under the sunrise. Closing it leads to Settings, the only other screen when locked. */
 export function PaywallFrame({ action, footer, children }) {
   const { t } = useTranslation();
@@ -22,16 +25,13 @@ export function PaywallFrame({ action, footer, children }) {
 
   return (
     <Screen
-      header={
-        <View style={{ height: pictureHeight }}>
-          <NavigationBar leading={closeButton} trailing={action} />
-        </View>
-      }
+      header={<NavigationBar leading={closeButton} trailing={action} />}
       footer={footer}
       backdrop={
         <Sunrise horizonY={insets.top + pictureHeight * 0.76} sunRadius={pictureHeight * 0.31} />
       }
     >
+      <View style={{ height: pictureHeight - CONTENT_OFFSET }} />
       {children}
     </Screen>
   );

@@ -23,8 +23,8 @@ const BENEFIT_ROWS = [
   { textKey: 'benefits.alarm', icon: AlarmClock, color: colors.sleep },
 ];
 
-/** A `notice` replaces the rows, so that the plans stay in view. */
-export function PaywallPitch({ hasTrial, notice }) {
+/** Without `hasRows`, the notices in `children` and the plans stay in view on a small phone. */
+export function PaywallPitch({ hasTrial, hasRows, children }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'subscription.paywall' });
   const { permission } = usePushPermission();
   // Selects the `_muted` text of the step that promises a reminder.
@@ -37,7 +37,8 @@ export function PaywallPitch({ hasTrial, notice }) {
       <Typography role="heading" preset="title" isCentered style={styles.title}>
         {t(hasTrial ? 'trialTitle' : paidTitleKey)}
       </Typography>
-      {notice ??
+      {children}
+      {hasRows &&
         rows.map(({ textKey, icon, color }) => (
           <ListRow
             key={textKey}

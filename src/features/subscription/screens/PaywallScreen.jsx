@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { LegalLinks } from '@/features/legal/components/LegalLinks';
 import { Button, Notice, Skeleton, Typography } from '@/shared/components';
 import { useUser } from '@/shared/hooks/useUser';
+import { spacing } from '@/shared/theme';
 import { LockReasonNotice } from '../components/LockReasonNotice';
 import { PaywallFrame } from '../components/PaywallFrame';
 import { PaywallPitch } from '../components/PaywallPitch';
@@ -50,6 +52,7 @@ export function PaywallScreen() {
       isDisabled={isBusy}
       isLoading={restore.isPending}
       onPress={() => restore.mutate()}
+      style={styles.restoreButton}
     />
   );
   const footer = (
@@ -65,24 +68,27 @@ export function PaywallScreen() {
       <LegalLinks note={terms} />
     </>
   );
+  const plansNotice = !selectedPlan && (
+    <Notice
+      message={t('subscription.paywall.plansFailed')}
+      actionLabel={t('common.retry')}
+      onAction={() => plansQuery.refetch()}
+    />
+  );
 
   return (
     <PaywallFrame action={restoreButton} footer={footer}>
-      <PaywallPitch
-        hasTrial={hasTrial}
-        notice={
-          lockReason && <LockReasonNotice reason={lockReason} onRetry={() => check.refetch()} />
-        }
-      />
-      {selectedPlan ? (
+      <PaywallPitch hasTrial={hasTrial} hasRows={!lockReason && !plansNotice}>
+        {lockReason && <LockReasonNotice reason={lockReason} onRetry={() => check.refetch()} />}
+        {plansNotice}
+      </PaywallPitch>
+      {selectedPlan && (
         <PlanPicker plans={plans} selectedPlan={selectedPlan} onSelect={selectPlan} />
-      ) : (
-        <Notice
-          message={t('subscription.paywall.plansFailed')}
-          actionLabel={t('common.retry')}
-          onAction={() => plansQuery.refetch()}
-        />
       )}
     </PaywallFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  restoreButton: { marginRight: -spacing.md },
+});

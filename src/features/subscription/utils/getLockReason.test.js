@@ -10,4 +10,14 @@ describe('getLockReason', () => {
   ])('returns %s for renewalState %s and check %j', (expectedReason, renewalState, check) => {
     expect(getLockReason({ renewalState }, check)).toBe(expectedReason);
   });
+
+  it.each([
+    ['wrongClock', 'active'],
+    [undefined, 'expired'],
+  ])(
+    'returns %s when the server confirms subscriptionState %s',
+    (expectedReason, subscriptionState) => {
+      expect(getLockReason({ subscriptionState }, { isSuccess: true })).toBe(expectedReason);
+    },
+  );
 });

@@ -7,6 +7,8 @@ import { colors, containerPresets } from '@/shared/theme';
 import { getErrorText } from '@/shared/utils/getErrorText';
 import { useSession } from '@/storage/SessionContext';
 
+const FINAL_REJECTION_CODES = ['corrupt_write', 'superseded'];
+
 export function RejectedWriteCard({ write }) {
   const { t } = useTranslation();
   const { uid, writeQueue } = useSession();
@@ -33,7 +35,7 @@ export function RejectedWriteCard({ write }) {
           onPress={discardWrite}
           style={containerPresets.fill}
         />
-        {write.rejectionCode !== 'corrupt_write' && (
+        {!FINAL_REJECTION_CODES.includes(write.rejectionCode) && (
           <Button
             isCompact
             label={t('common.retry')}

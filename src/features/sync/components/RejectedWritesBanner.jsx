@@ -1,9 +1,9 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Sheet, Typography } from '@/shared/components';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AlertText, Button, Sheet } from '@/shared/components';
 import { colors, containerPresets, sizes, spacing } from '@/shared/theme';
 import { useQueuedWrites } from '@/storage/useQueuedWrites';
 import { RejectedWriteCard } from './RejectedWriteCard';
@@ -16,9 +16,11 @@ function Banner({ writes }) {
   return (
     <View style={[styles.banner, { paddingBottom: insets.bottom + spacing.sm }]}>
       <CloudAlert size={sizes.icon} color={colors.warning} />
-      <Typography role="alert" preset="control" style={containerPresets.fill}>
-        {t('sync.rejected', { count: writes.length })}
-      </Typography>
+      <AlertText
+        preset="control"
+        message={t('sync.rejected', { count: writes.length })}
+        style={containerPresets.fill}
+      />
       <Button isCompact label={t('sync.review')} onPress={() => setIsSheetOpen(true)} />
       {isSheetOpen && (
         <Sheet title={t('sync.title')} onClose={() => setIsSheetOpen(false)}>
@@ -31,10 +33,25 @@ function Banner({ writes }) {
   );
 }
 
-/** Shows the writes that the server rejected until the user retries or discards each one. */
-export function RejectedWritesBanner() {
+/**
+ * Shows the writes that the server rejected below `children`, until the user retries or discards
+ * each one. Meanwhile the banner takes the bottom inset from them.
+ */
+export function RejectedWritesBanner({ children }) {
+  const insets = useSafeAreaInsets();
   const writes = useQueuedWrites((allWrites) => allWrites.filter((write) => write.rejectionCode));
-  return writes.length > 0 && <Banner writes={writes} />;
+  const isVisible = writes.length > 0;
+  const childInsets = useMemo(
+    () => (isVisible ? { ...insets, bottom: 0 } : insets),
+    [insets, isVisible],
+  );
+
+  return (
+    <>
+      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      {isVisible && <Banner writes={writes} />}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({
