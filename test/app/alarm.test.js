@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ALARM_ID } from '@morrow/functions/domain/alarms';
 import { COLLECTIONS } from '@morrow/functions/domain/documents';
@@ -136,6 +136,18 @@ describe('on the phone', () => {
     await app.signIn(account);
 
     expect(await screen.findByText('Monday 9 June')).toBeOnTheScreen();
+  });
+
+  it('opens the day of a reminder that resumed the app after midnight', async () => {
+    await app.openAccount();
+    await pressControl('Calendar tab');
+    await screen.findByText('Nothing planned yet');
+    const deliveredAt = new Date();
+
+    jest.setSystemTime(new Date('2025-06-11T06:00'));
+    act(() => app.services.push.openNotification({ kind: 'reminder', deliveredAt }));
+
+    expect(screen.getByRole('radio', { name: 'Tuesday 10 June' })).toBeChecked();
   });
 });
 

@@ -47,6 +47,15 @@ it('adds a new item to the one reminder at its time', async () => {
   );
 });
 
+it('turns the notification on for an item of kind reminder', async () => {
+  await openCalendar();
+  await pressControl('Add an item');
+
+  await pressControl('Reminder', 'radio');
+
+  expect(await screen.findByRole('switch', { name: 'Remind me', checked: true })).toBeOnTheScreen();
+});
+
 it('says in the form that notifications are refused', async () => {
   app.setFakeState('push', { permission: 'undetermined', permissionAnswer: 'denied' });
   await openCalendar();

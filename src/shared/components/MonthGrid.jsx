@@ -38,7 +38,13 @@ export function MonthGrid({ month, hasFixedHeight = false, renderDate, onChangeM
             label={t('calendar.previousMonth')}
             onPress={() => shiftMonth(-1)}
           />
-          <Typography role="heading" preset="subheading" isCentered style={containerPresets.fill}>
+          <Typography
+            role="heading"
+            aria-live="polite"
+            preset="subheading"
+            isCentered
+            style={containerPresets.fill}
+          >
             {formatDate(month, 'monthYear')}
           </Typography>
           <IconButton

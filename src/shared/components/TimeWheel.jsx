@@ -45,7 +45,7 @@ export function TimeWheel({ value, label, onChange }) {
           index={hourIndex}
           onChange={(index) => changeTime(hour - hourIndex + index, minute)}
         />
-        <Typography aria-hidden preset="display" allowFontScaling={false}>
+        <Typography aria-hidden preset="wheel" allowFontScaling={false}>
           :
         </Typography>
         <WheelColumn
@@ -58,7 +58,7 @@ export function TimeWheel({ value, label, onChange }) {
         {hourLabels === PERIOD_HOURS && (
           <WheelColumn
             label={t('alarm.wheel.period', { label })}
-            preset="figure"
+            preset="heading"
             labels={PERIODS}
             index={Math.floor(hour / HOURS_PER_PERIOD)}
             onChange={(index) => changeTime(index * HOURS_PER_PERIOD + hourIndex, minute)}

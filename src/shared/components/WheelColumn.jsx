@@ -1,13 +1,13 @@
 import WheelPicker, { useScrollContentOffset } from '@quidone/react-native-wheel-picker';
 import { useCallback, useMemo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { containerPresets } from '@/shared/theme';
+import { containerPresets, textPresets } from '@/shared/theme';
 import { playHaptic } from '@/shared/utils/haptics';
 import { Typography } from './Typography';
 
-export const WHEEL_ITEM_HEIGHT = 64;
+export const WHEEL_ITEM_HEIGHT = 76;
 
-const COLUMN_WIDTH = 72;
+const COLUMN_WIDTHS_BY_PRESET = { wheel: 84, heading: 46 };
 const INDEX_STEPS = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_STEPS).map((name) => ({ name }));
 
@@ -16,14 +16,18 @@ function WheelItem({ item, preset }) {
   const inputRange = [-1, 0, 1].map((distance) => (item.value + distance) * WHEEL_ITEM_HEIGHT);
   const interpolate = (outputRange) =>
     scrollOffset.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
+  const minScale = Math.min(1, textPresets.figure.fontSize / textPresets[preset].fontSize);
   const animatedStyle = {
     opacity: interpolate([0.4, 1, 0.4]),
-    transform: [{ translateY: interpolate([-10, 0, 10]) }, { scale: interpolate([0.6, 1, 0.6]) }],
+    transform: [
+      { translateY: interpolate([-18, 0, 18]) },
+      { scale: interpolate([minScale, 1, minScale]) },
+    ],
   };
 
   return (
     <Animated.View style={[styles.item, animatedStyle]}>
-      <Typography preset={preset} allowFontScaling={false} style={styles.label}>
+      <Typography preset={preset} allowFontScaling={false} numberOfLines={1} adjustsFontSizeToFit>
         {item.label}
       </Typography>
     </Animated.View>
@@ -39,7 +43,7 @@ export function WheelColumn({
   labels,
   index,
   isCyclic = false,
-  preset = 'display',
+  preset = 'wheel',
   onChange,
 }) {
   const { length } = labels;
@@ -85,7 +89,7 @@ export function WheelColumn({
         <WheelPicker
           data={items}
           value={position}
-          width={COLUMN_WIDTH}
+          width={COLUMN_WIDTHS_BY_PRESET[preset]}
           itemHeight={WHEEL_ITEM_HEIGHT}
           visibleItemCount={3}
           renderItemContainer={renderItem}
@@ -101,5 +105,4 @@ export function WheelColumn({
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
   item: { ...containerPresets.centered, height: WHEEL_ITEM_HEIGHT },
-  label: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 });

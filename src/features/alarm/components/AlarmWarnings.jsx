@@ -1,7 +1,6 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { PushPermissionNotice } from '@/features/calendar/components/PushPermissionNotice';
 import { Notice } from '@/shared/components';
 import { usePushPermission } from '@/shared/hooks/usePushPermission';
 import { colors } from '@/shared/theme';
@@ -12,19 +11,13 @@ export function AlarmWarnings({ isEnabled }) {
   const { t } = useTranslation();
   const notifications = usePushPermission();
   const systemAlarm = useAlarmPermission();
-  const isDenied = notifications.permission === 'denied';
   const isMissing = ({ permission }) =>
     permission === 'denied' || (isEnabled && permission === 'undetermined');
 
   return (
     <>
       {isMissing(notifications) && (
-        <Notice
-          icon={BellOff}
-          message={t('alarm.warnings.notifications')}
-          actionLabel={t(isDenied ? 'common.openSettings' : 'alarm.warnings.allowNotifications')}
-          onAction={isDenied ? () => Linking.openSettings() : notifications.requestPermission}
-        />
+        <PushPermissionNotice message={t('alarm.warnings.notifications')} />
       )}
       {isMissing(systemAlarm) && (
         <Notice

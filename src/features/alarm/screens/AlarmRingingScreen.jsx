@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Screen, Sunrise, Typography } from '@/shared/components';
+import { AlertText, Button, Screen, Sunrise, Typography } from '@/shared/components';
 import { useBackHandler } from '@/shared/hooks/useBackHandler';
 import { colors, sizes, spacing } from '@/shared/theme';
 import { formatDate, formatInstantTime } from '@/shared/utils/dateFormats';
@@ -15,9 +15,12 @@ export function AlarmRingingScreen() {
   const { width, height } = useWindowDimensions();
   const { occurrence, phase, now } = useOccurrences();
   const { stopOccurrence, snoozeOccurrence } = useOccurrenceActions();
-  const [clockTime, period] = formatInstantTime(now).split(' ');
+  const [clockTime, period] = formatInstantTime(now).split(/\s/);
   const isRinging = phase === 'ringing';
   const isSnoozed = phase === 'snoozed';
+  const statusText = isSnoozed
+    ? t('alarm.ringing.snoozedUntil', { time: formatInstantTime(occurrence.ringTime) })
+    : t('alarm.ringing.title');
 
   // Only Stop leaves this screen.
   useBackHandler(() => {});
@@ -56,11 +59,7 @@ export function AlarmRingingScreen() {
           {clockTime}
           {period && <Typography preset="heading"> {period}</Typography>}
         </Typography>
-        <Typography role="alert" preset="lead" color={colors.textPrimary} isCentered>
-          {isSnoozed
-            ? t('alarm.ringing.snoozedUntil', { time: formatInstantTime(occurrence.ringTime) })
-            : t('alarm.ringing.title')}
-        </Typography>
+        <AlertText message={statusText} preset="lead" color={colors.textPrimary} isCentered />
       </View>
       {isRinging && <RingingEffects />}
     </Screen>

@@ -12,6 +12,7 @@ import {
   QueryBoundary,
   Screen,
   Section,
+  Skeleton,
   WeekdayPicker,
 } from '@/shared/components';
 import { useDeviceStatus } from '@/shared/hooks/useDeviceStatus';
@@ -35,7 +36,7 @@ export function AlarmScreen() {
 
   return (
     <Screen header={<NavigationBar title={t('alarm.title')} />}>
-      <QueryBoundary query={loadState}>
+      <QueryBoundary query={loadState} skeleton={<Skeleton heights={[260, 70, 70, 200]} />}>
         <WakeTimeCard
           alarm={alarm}
           windowMin={effectiveWindowMin}

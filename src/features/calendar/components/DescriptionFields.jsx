@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField, SegmentedControl } from '@/shared/components';
 import { MAX_DOSE_LENGTH, MAX_ITEM_NAME_LENGTH } from '@morrow/functions/domain/calendarItems';
+import { DEFAULT_TIME } from './TimeRow';
 import { validateName } from '../utils/itemFormValues';
 import { ITEM_STYLES } from '../utils/itemStyles';
 
@@ -9,10 +10,19 @@ import { ITEM_STYLES } from '../utils/itemStyles';
 export function DescriptionFields({ control }) {
   const { t } = useTranslation();
   const kind = useController({ control, name: 'kind' }).field;
+  const time = useController({ control, name: 'time' }).field;
+  const reminder = useController({ control, name: 'reminder' }).field;
   const kindOptions = Object.keys(ITEM_STYLES).map((value) => ({
     value,
     label: t(`calendar.kinds.${value}`),
   }));
+
+  function changeKind(newKind) {
+    kind.onChange(newKind);
+    if (newKind !== 'reminder') return;
+    reminder.onChange(true);
+    time.onChange(time.value ?? DEFAULT_TIME);
+  }
 
   return (
     <>
@@ -20,7 +30,7 @@ export function DescriptionFields({ control }) {
         label={t('calendar.form.kind')}
         options={kindOptions}
         value={kind.value}
-        onChange={kind.onChange}
+        onChange={changeKind}
       />
       <FormTextField
         control={control}

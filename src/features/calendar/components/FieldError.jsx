@@ -1,12 +1,6 @@
-import { Typography } from '@/shared/components';
+import { AlertText } from '@/shared/components';
 import { colors } from '@/shared/theme';
 
 export function FieldError({ error }) {
-  return (
-    error && (
-      <Typography role="alert" preset="secondary" color={colors.danger}>
-        {error.message}
-      </Typography>
-    )
-  );
+  return error && <AlertText message={error.message} color={colors.danger} />;
 }

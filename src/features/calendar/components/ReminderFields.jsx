@@ -1,15 +1,15 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { LabeledSwitch, ListGroup, ListRow, Notice } from '@/shared/components';
+import { LabeledSwitch, ListGroup, ListRow } from '@/shared/components';
 import { usePushPermission } from '@/shared/hooks/usePushPermission';
+import { PushPermissionNotice } from './PushPermissionNotice';
 import { DEFAULT_TIME, TimeRow } from './TimeRow';
 
 /** The time and the reminder switch. A reminder always has a time. */
 export function ReminderFields({ control }) {
   const { t } = useTranslation();
-  const { permission, requestPermission } = usePushPermission();
+  const { requestPermission } = usePushPermission();
   const time = useController({ control, name: 'time' }).field;
   const reminder = useController({ control, name: 'reminder' }).field;
 
@@ -39,20 +39,7 @@ export function ReminderFields({ control }) {
           }
         />
       </ListGroup>
-      {reminder.value && permission === 'denied' && (
-        <Notice
-          message={t('calendar.form.permissionDenied')}
-          actionLabel={t('common.openSettings')}
-          onAction={() => Linking.openSettings()}
-        />
-      )}
-      {reminder.value && permission === 'undetermined' && (
-        <Notice
-          message={t('calendar.form.permissionDenied')}
-          actionLabel={t('calendar.form.allowNotifications')}
-          onAction={requestPermission}
-        />
-      )}
+      {reminder.value && <PushPermissionNotice message={t('calendar.form.permissionDenied')} />}
     </>
   );
 }

@@ -6,7 +6,10 @@ import { EXPERIMENTS_QUERY } from '@morrow/functions/domain/experiments';
 /** Returns the `items`, and the `experiments` that schedule them. A locked app cannot read those. */
 export function useCalendarItems() {
   const isEntitled = useIsEntitled();
-  const items = useDocuments({ collection: COLLECTIONS.calendarItems });
+  const items = useDocuments({
+    collection: COLLECTIONS.calendarItems,
+    orderBy: ['createdAt', 'asc'],
+  });
   const experiments = useDocumentQueries(isEntitled ? [EXPERIMENTS_QUERY] : []);
 
   return {

@@ -26,6 +26,7 @@ export function useItemMenu(item, today) {
   );
   const stopDate = checksByDate[today]?.[item.id]?.done ? today : addDays(today, -1);
   const isStopped = item.endDate <= stopDate;
+  const isOneOffReminder = item.kind === 'reminder' && item.startDate === item.endDate;
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -56,11 +57,12 @@ export function useItemMenu(item, today) {
       onSelect: () => navigation.navigate('ExperimentSetup', { itemId: item.id }),
     },
     editAction,
-    isStopped && {
-      name: 'resume',
-      icon: CirclePlay,
-      onSelect: () => updateItem(item, { endDate: undefined }),
-    },
+    isStopped &&
+      !isOneOffReminder && {
+        name: 'resume',
+        icon: CirclePlay,
+        onSelect: () => updateItem(item, { endDate: undefined }),
+      },
     !isStopped &&
       item.startDate <= stopDate && {
         name: 'stop',

@@ -19,6 +19,7 @@ import { DateCell } from '../components/DateCell';
 import { DayItems } from '../components/DayItems';
 import { ItemSheet } from '../components/ItemSheet';
 import { NoItemsCard } from '../components/NoItemsCard';
+import { PushPermissionNotice } from '../components/PushPermissionNotice';
 import { useCalendarItems } from '../hooks/useCalendarItems';
 import { useMonthChecks } from '../hooks/useMonthChecks';
 import { useSelectedDate } from '../hooks/useSelectedDate';
@@ -33,6 +34,7 @@ export function CalendarScreen({ navigation }) {
   const [selectedItemId, setSelectedItemId] = useState(null);
   const selectedItem = items.find(({ id }) => id === selectedItemId);
   const isFuture = date > today;
+  const hasReminders = items.some(({ reminder, endDate = today }) => reminder && endDate >= today);
 
   const addItem = () => navigation.navigate('ItemForm', { startDate: isFuture ? date : today });
   const renderDate = (cellDate) => (
@@ -90,6 +92,7 @@ export function CalendarScreen({ navigation }) {
           />
         )}
       </QueryBoundary>
+      {hasReminders && <PushPermissionNotice message={t('calendar.remindersBlocked')} />}
       {!isFuture && <DayCheckIns date={date} />}
       {!isFuture && <DayTags date={date} />}
       {selectedItem && <ItemSheet item={selectedItem} onClose={() => setSelectedItemId(null)} />}

@@ -1,6 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  IconButton,
   ListGroup,
   ListRow,
   NavigationBar,
@@ -30,13 +32,13 @@ export function ItemListScreen({ navigation }) {
   const today = useToday();
   const calendar = useCalendarItems();
   const [selectedItem, setSelectedItem] = useState(null);
+  const addItem = () => navigation.navigate('ItemForm', { startDate: today });
+  const addButton = <IconButton icon={Plus} label={t('calendar.add')} onPress={addItem} />;
 
   return (
-    <Screen header={<NavigationBar title={t('calendar.allItems')} />}>
+    <Screen header={<NavigationBar title={t('calendar.allItems')} trailing={addButton} />}>
       <QueryBoundary query={calendar}>
-        {calendar.items.length === 0 && (
-          <NoItemsCard onAdd={() => navigation.navigate('ItemForm', { startDate: today })} />
-        )}
+        {calendar.items.length === 0 && <NoItemsCard onAdd={addItem} />}
         {groupItems(calendar.items, today).map(({ name, items }) => (
           <Section key={name} title={t(`calendar.groups.${name}`)}>
             <ListGroup>

@@ -14,6 +14,9 @@ import { EXPERIMENT_DAY_COUNT } from '@morrow/functions/domain/experiments';
 /** Covers a whole experiment and each weekday after it. */
 export const LOOKAHEAD_DAY_COUNT = EXPERIMENT_DAY_COUNT + WEEKDAYS.length;
 
+/** What is left of iOS's 64 pending notifications when the alarm and the trial use all they can. */
+const GUARANTEED_REMINDER_COUNT = 40;
+
 function haveSameItems(occurrences) {
   const itemKeys = occurrences.map(({ items }) => items.map(({ id }) => id).join());
   return itemKeys.every((key) => key !== '' && key === itemKeys[0]);
@@ -26,11 +29,11 @@ function listLateStartDates(items, lastDate) {
 }
 
 /** Each weekday gets either one repeating trigger or dated triggers, so nothing fires twice. */
-function computeRemindersAtTime({ time, items, experiments, firstDate }) {
+function computeRemindersAtTime({ time, items, isDue, firstDate }) {
   const lastDate = addDays(firstDate, LOOKAHEAD_DAY_COUNT);
   const getOccurrence = (date) => ({
     date,
-    items: items.filter((item) => isItemScheduled(item, date, experiments)),
+    items: items.filter((item) => isDue(item, date)),
   });
   const occurrences = listDates(firstDate, lastDate).map(getOccurrence);
   if (haveSameItems(occurrences)) return [{ ...occurrences[0], trigger: { type: 'daily', time } }];
@@ -51,12 +54,7 @@ function computeRemindersAtTime({ time, items, experiments, firstDate }) {
   });
 }
 
-/**
- * Returns the reminders that are due after `currentTime` on `today`, soonest first.
- *
- * @returns {Reminder[]}
- */
-export function computeReminders({ items, experiments, today, currentTime }) {
+function listReminders({ items, today, currentTime }, isDue) {
   const remindedItems = items.filter(
     ({ reminder, time, endDate = today }) => reminder && time && endDate >= today,
   );
@@ -67,9 +65,28 @@ export function computeReminders({ items, experiments, today, currentTime }) {
       computeRemindersAtTime({
         time,
         items: remindedItems.filter((item) => item.time === time),
-        experiments,
+        isDue,
         firstDate: time > currentTime ? today : addDays(today, 1),
       }),
     )
     .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
+}
+
+/**
+ * Returns the reminders that are due after `currentTime` on `today`, soonest first. Skipping an
+ * item that is already checked turns one daily trigger into eleven, so it is skipped only if that
+ * displaces no other reminder.
+ *
+ * @returns {Reminder[]}
+ */
+export function computeReminders({ experiments, checksByDate = {}, ...options }) {
+  const isScheduled = (item, date) => isItemScheduled(item, date, experiments);
+  const isUnchecked = (item, date) =>
+    isScheduled(item, date) && !checksByDate[date]?.[item.id]?.done;
+
+  const uncheckedReminders = listReminders(options, isUnchecked);
+  if (uncheckedReminders.length <= GUARANTEED_REMINDER_COUNT) return uncheckedReminders;
+
+  const allReminders = listReminders(options, isScheduled);
+  return uncheckedReminders.length <= allReminders.length ? uncheckedReminders : allReminders;
 }

@@ -24,6 +24,13 @@ function firesOnDate(trigger, date) {
   return trigger.type === 'daily' || trigger.date === date || trigger.weekday === getWeekday(date);
 }
 
+/** Returns one item for each hour from 10:00 to 19:00. */
+function buildHourlyItems() {
+  return Array.from({ length: 10 }, (_, index) =>
+    buildItem({ id: `item-${index}`, time: `1${index}:00` }),
+  );
+}
+
 function buildExperiment(itemId, schedule) {
   return { itemId, schedule, startDate: MONDAY, endDate: addDays(MONDAY, schedule.length - 1) };
 }
@@ -41,11 +48,7 @@ describe('computeReminders', () => {
   });
 
   it('uses ten triggers for ten daily times', () => {
-    const items = Array.from({ length: 10 }, (_, index) =>
-      buildItem({ id: `item-${index}`, time: `1${index}:00` }),
-    );
-
-    expect(listTriggers(items)).toHaveLength(10);
+    expect(listTriggers(buildHourlyItems())).toHaveLength(10);
   });
 
   it('gives items that are due at the same time one reminder', () => {
@@ -86,6 +89,32 @@ describe('computeReminders', () => {
       triggers.some((trigger) => firesOnDate(trigger, date)),
     );
     expect(firedDates).toEqual(['2027-01-05', '2027-01-07', '2027-01-08']);
+  });
+
+  it('skips only the date on which an item is already checked', () => {
+    const checksByDate = { [MONDAY]: { magnesium: { done: true } } };
+
+    const triggers = listTriggers([buildItem()], { checksByDate });
+
+    const skippedDates = listDates(MONDAY, addDays(MONDAY, LOOKAHEAD_DAY_COUNT)).filter(
+      (date) => !triggers.some((trigger) => firesOnDate(trigger, date)),
+    );
+    expect(skippedDates).toEqual([MONDAY]);
+  });
+
+  it("returns to a daily trigger once a checked item's time has passed", () => {
+    const checksByDate = { [MONDAY]: { magnesium: { done: true } } };
+
+    const triggers = listTriggers([buildItem()], { checksByDate, currentTime: '21:30' });
+
+    expect(triggers).toEqual([{ type: 'daily', time: '21:30' }]);
+  });
+
+  it('keeps daily triggers when skipping the checked items would exceed the limit', () => {
+    const items = buildHourlyItems();
+    const checks = Object.fromEntries(items.map(({ id }) => [id, { done: true }]));
+
+    expect(listTriggers(items, { checksByDate: { [MONDAY]: checks } })).toHaveLength(10);
   });
 
   it('omits a dated reminder from the minute in which it fired', () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { buildDateParams } from '@/features/calendar/hooks/useSelectedDate';
 import { useServices } from '@/services/ServicesContext';
 import { getDeviceDate } from '@/shared/utils/device';
 
@@ -12,7 +13,7 @@ export function useNotificationRouting(accessState) {
     if (accessState !== 'unlocked' || navigation.getCurrentRoute().name === 'AlarmRinging') return;
 
     if (kind === 'reminder') {
-      const params = { date: getDeviceDate(deliveredAt) };
+      const params = buildDateParams(getDeviceDate(deliveredAt));
       navigation.navigate('Tabs', { screen: 'Calendar', params }, { pop: true });
     } else if (kind === 'trial') {
       navigation.navigate('Settings');
