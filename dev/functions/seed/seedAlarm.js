@@ -1,4 +1,5 @@
 import { ALARM_ID, DEFAULT_ALARM } from '@morrow/functions/domain/alarms';
+import { getWeekday } from '@morrow/functions/domain/dates';
 import { COLLECTIONS } from '@morrow/functions/domain/documents';
 import { getInstant } from '@morrow/functions/domain/timeZones';
 import { runUserTransaction } from '@morrow/functions/store/userTransaction';
@@ -22,10 +23,20 @@ function buildSessionChange({ date, sleepMinutes }, timeZone) {
   return { collection: COLLECTIONS.sleepSessions, id: `${date}T${wakeTime}`, patch };
 }
 
-export async function seedAlarm({ firestore }, { uid, days, timeZone }) {
+/** Omits today's weekday while its ring is ahead, so that it never interrupts a test. */
+function buildAlarm({ today, timeZone, now }) {
+  const isRingAhead = now <= getInstant(today, wakeTime, timeZone);
+  const days = DEFAULT_ALARM.days.filter(
+    (weekday) => !isRingAhead || weekday !== getWeekday(today),
+  );
+  return { ...DEFAULT_ALARM, days, enabled: true };
+}
+
+export async function seedAlarm({ firestore }, { uid, days, timeZone, now }) {
+  const alarm = buildAlarm({ today: days.at(-1).date, timeZone, now });
   const workdays = days.slice(-SESSION_DAY_COUNT, -1).filter((day) => !day.isWeekend);
   await runUserTransaction(firestore, uid, () => [
-    { collection: COLLECTIONS.alarms, id: ALARM_ID, patch: { ...DEFAULT_ALARM, enabled: true } },
+    { collection: COLLECTIONS.alarms, id: ALARM_ID, patch: alarm },
     ...workdays.map((day) => buildSessionChange(day, timeZone)),
   ]);
 }

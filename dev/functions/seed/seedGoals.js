@@ -16,6 +16,16 @@ const GOALS = {
   weight: { title: 'Reach 72 kg', type: 'weight', target: 72, direction: 'atMost' },
 };
 
+const ROUTINE_DAY_COUNT = 14;
+const ROUTINE_DAY_OFFSETS = [0, 2, 4];
+
+/** The last two weeks have three sessions each and one today, so there is a streak on any date. */
+function hasStrengthSession(day, ageInDays) {
+  return ageInDays < ROUTINE_DAY_COUNT
+    ? ROUTINE_DAY_OFFSETS.includes(ageInDays % 7)
+    : day.didExercise;
+}
+
 /** Writes the goals and their manual completions. `seedHealth` derives the other completions. */
 export async function seedGoals({ firestore }, { uid, days, timeZone }) {
   const startDate = days[0].date;
@@ -32,7 +42,10 @@ export async function seedGoals({ firestore }, { uid, days, timeZone }) {
     },
   }));
   const metByDate = Object.fromEntries(
-    days.filter((day) => day.didExercise).map(({ date }) => [date, true]),
+    days
+      .toReversed()
+      .filter(hasStrengthSession)
+      .map(({ date }) => [date, true]),
   );
 
   await runUserTransaction(firestore, uid, () => [

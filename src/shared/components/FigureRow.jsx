@@ -2,6 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { colors, containerPresets, spacing } from '@/shared/theme';
 import { Typography } from './Typography';
 
+/** At a larger scale, one word of a label is wider than a third of a 320-point screen. */
+const MAX_FONT_SCALE = 1.4;
+
 /** A card of large numbers side by side. `figures` is an array of `{ label, value, unit, color }`. */
 export function FigureRow({ figures }) {
   return (
@@ -10,9 +13,15 @@ export function FigureRow({ figures }) {
         <View key={label} accessible style={[styles.figure, index > 0 && styles.divider]}>
           <Typography preset="figure" color={color} isCentered>
             {value}
-            {unit && <Typography preset="secondary" style={styles.unit}>{` ${unit}`}</Typography>}
+            {unit && (
+              <Typography
+                preset="secondary"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.unit}
+              >{` ${unit}`}</Typography>
+            )}
           </Typography>
-          <Typography preset="label" isCentered>
+          <Typography preset="label" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
             {label}
           </Typography>
         </View>

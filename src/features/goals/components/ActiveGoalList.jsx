@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSyncResult } from '@/features/health/hooks/useHealthSync';
-import { Card, Section, Typography } from '@/shared/components';
+import { Card, FigureRow, Section, Typography } from '@/shared/components';
 import { ConnectGoalButton } from './ConnectGoalButton';
 import { GoalCard } from './GoalCard';
-import { GoalTotals } from './GoalTotals';
+import { listSummaryFigures } from '../utils/goalFigures';
 
 export function ActiveGoalList({ goals, onOpenGoal }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export function ActiveGoalList({ goals, onOpenGoal }) {
 
   return (
     <>
-      <GoalTotals goals={goals} />
+      <FigureRow figures={listSummaryFigures(goals)} />
       <Section title={t('common.today')}>
         {goals.map((goal) => (
           <GoalCard key={goal.id} goal={goal} onPress={() => onOpenGoal(goal)} />

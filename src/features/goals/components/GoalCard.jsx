@@ -2,26 +2,37 @@ import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, ListRow } from '@/shared/components';
+import { useIsNarrowLayout } from '@/shared/hooks/useIsNarrowLayout';
 import { useWeightUnit } from '@/shared/hooks/useWeightUnit';
 import { containerPresets } from '@/shared/theme';
 import { ConnectGoalButton } from './ConnectGoalButton';
 import { GoalCheckbox } from './GoalCheckbox';
 import { GoalProgressBar } from './GoalProgressBar';
+import { isUnreachedWeightGoal } from '../utils/goalFigures';
 import { GOAL_STYLES } from '../utils/goalStyles';
 import { describeProgress } from '../utils/goalTexts';
 
 export function GoalCard({ goal, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const progressText = describeProgress(goal, useWeightUnit());
   const { icon, color } = GOAL_STYLES[goal.type];
   const isManual = goal.type === 'manual';
   const count = goal.currentStreak;
-  // A weight target takes months to reach, so its best streak shows only once there is one.
-  const hasBestStreak = goal.type !== 'weight' || goal.bestStreak > 0;
-  const subtitle = hasBestStreak
+  const hasStreaks = !isUnreachedWeightGoal(goal);
+  const subtitle = hasStreaks
     ? t('goals.progress.withBest', { progressText, count: goal.bestStreak })
     : progressText;
-  const streakLabel = t(`goals.streak.${goal.frequency}Label`, { count });
+  const streakLabel = hasStreaks && t(`goals.streak.${goal.frequency}Label`, { count });
+  const streakBadge = hasStreaks && (
+    <View aria-hidden>
+      <Badge
+        icon={Flame}
+        color={count > 0 ? color : undefined}
+        label={t(`goals.streak.${goal.frequency}`, { count })}
+      />
+    </View>
+  );
 
   return (
     <Card tint={color}>
@@ -35,14 +46,8 @@ export function GoalCard({ goal, onPress }) {
             isIconFilled={goal.isMetToday}
             title={goal.title}
             subtitle={subtitle}
-            trailing={
-              <Badge
-                icon={Flame}
-                color={count > 0 ? color : undefined}
-                label={t(`goals.streak.${goal.frequency}`, { count })}
-              />
-            }
-            aria-label={[goal.title, subtitle, streakLabel].join(', ')}
+            trailing={!isNarrow && streakBadge}
+            aria-label={[goal.title, subtitle, streakLabel].filter(Boolean).join(', ')}
             onPress={onPress}
           />
         </View>
@@ -50,7 +55,12 @@ export function GoalCard({ goal, onPress }) {
       {goal.needsHealthData ? (
         <ConnectGoalButton goalType={goal.type} />
       ) : (
-        <GoalProgressBar goal={goal} />
+        <View style={containerPresets.row}>
+          <View style={containerPresets.fill}>
+            <GoalProgressBar goal={goal} />
+          </View>
+          {isNarrow && streakBadge}
+        </View>
       )}
     </Card>
   );

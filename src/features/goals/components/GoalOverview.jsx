@@ -5,15 +5,10 @@ import { View } from 'react-native';
 import { Badge, Card, FigureRow, Typography } from '@/shared/components';
 import { useWeightUnit } from '@/shared/hooks/useWeightUnit';
 import { colors, containerPresets } from '@/shared/theme';
-import { formatNumber } from '@/shared/utils/numberFormats';
 import { ConnectGoalButton } from './ConnectGoalButton';
+import { isUnreachedWeightGoal, listGoalFigures } from '../utils/goalFigures';
 import { GOAL_STYLES } from '../utils/goalStyles';
-import {
-  buildStreakFigure,
-  describeFrequency,
-  describeProgress,
-  describeTarget,
-} from '../utils/goalTexts';
+import { describeFrequency, describeProgress, describeTarget } from '../utils/goalTexts';
 
 export function GoalOverview({ goal }) {
   const { t } = useTranslation();
@@ -33,7 +28,9 @@ export function GoalOverview({ goal }) {
         <Typography role="heading" preset="statement">
           {goal.title}
         </Typography>
-        <Typography color={colors.textSecondary}>{describeProgress(goal, weightUnit)}</Typography>
+        {!isUnreachedWeightGoal(goal) && (
+          <Typography color={colors.textSecondary}>{describeProgress(goal, weightUnit)}</Typography>
+        )}
       </View>
       {goal.needsHealthData && !goal.archived && (
         <Card tint={color}>
@@ -41,16 +38,7 @@ export function GoalOverview({ goal }) {
           <ConnectGoalButton goalType={goal.type} />
         </Card>
       )}
-      <FigureRow
-        figures={[
-          {
-            ...buildStreakFigure(goal, 'currentStreak', t('goals.figures.currentStreak')),
-            color: goal.currentStreak > 0 ? color : undefined,
-          },
-          buildStreakFigure(goal, 'bestStreak', t('goals.figures.bestStreak')),
-          { label: t('goals.figures.metDayCount'), value: formatNumber(goal.metDates.length) },
-        ]}
-      />
+      <FigureRow figures={listGoalFigures(goal, weightUnit)} />
     </>
   );
 }

@@ -17,6 +17,7 @@ import { GoalHistoryChart } from '../components/GoalHistoryChart';
 import { GoalOverview } from '../components/GoalOverview';
 import { useGoalActions } from '../hooks/useGoalActions';
 import { useGoals } from '../hooks/useGoals';
+import { isUnreachedWeightGoal } from '../utils/goalFigures';
 
 export function GoalDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -59,7 +60,7 @@ export function GoalDetailScreen({ navigation, route }) {
       <GoalOverview goal={goal} />
       {isManual && <CompletionCalendar goal={goal} />}
       <GoalHistoryChart goal={goal} />
-      {!isManual && <CompletionCalendar goal={goal} />}
+      {!isManual && !isUnreachedWeightGoal(goal) && <CompletionCalendar goal={goal} />}
       <Button
         variant="secondary"
         icon={goal.archived ? ArchiveRestore : Archive}

@@ -18,9 +18,9 @@ describe('resolveGoalForm', () => {
 
   it.each([
     [{ type: 'weight', weight: '7,2,4' }, 'weight', /at most one decimal point or comma/],
-    [{ type: 'weight', weight: '' }, 'weight', /between 30 kg and 400 kg/],
+    [{ type: 'weight', weight: '' }, 'weight', /between 30\skg and 400\skg/],
     [{ type: 'steps', steps: '80,5' }, 'steps', /whole number/],
-    [{ type: 'sleep', hours: '25' }, 'hours', /between 1 h and 16 h/],
+    [{ type: 'sleep', hours: '25' }, 'hours', /between 1\sh and 16\sh/],
     [{ type: 'manual', title: '  ' }, 'title', /Give your goal a name/],
     [{ title: 'a'.repeat(81) }, 'title', /shorter name/],
   ])('names the problem with %j', (values, field, expectedMessage) => {

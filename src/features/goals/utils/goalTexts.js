@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 import { formatMetricValue } from '@/shared/utils/metricFormats';
-import { formatNumber } from '@/shared/utils/numberFormats';
 import { METRIC_BY_GOAL_TYPE } from '@morrow/functions/domain/goals';
 
 export function formatGoalAmount(goalType, amount, weightUnit) {
@@ -10,9 +9,9 @@ export function formatGoalAmount(goalType, amount, weightUnit) {
 /** Returns a title such as "Walk 8,000 steps". A manual goal has none. */
 export function getDefaultTitle({ type, target, direction }, weightUnit) {
   if (type === 'manual') return undefined;
-  return t(`goals.defaultTitles.${type}.${direction}`, {
-    amount: formatGoalAmount(type, target, weightUnit),
-  });
+  // A stored title has ordinary spaces, like one that the user types.
+  const amount = formatGoalAmount(type, target, weightUnit).replace(/\s/g, ' ');
+  return t(`goals.defaultTitles.${type}.${direction}`, { amount });
 }
 
 export function describeTarget({ type, target, direction }, weightUnit) {
@@ -23,12 +22,6 @@ export function describeFrequency({ frequency, weeklyCount }) {
   return frequency === 'weekly'
     ? t('goals.weeklyCount', { count: weeklyCount })
     : t('goals.frequencies.daily');
-}
-
-/** Returns the FigureRow figure for `goal[field]`, where `field` names a streak. */
-export function buildStreakFigure(goal, field, label) {
-  const unit = goal.frequency === 'weekly' ? t('goals.figures.weekUnit') : undefined;
-  return { label, value: formatNumber(goal[field]), unit };
 }
 
 function describeToday({ type, todayValue, isMetToday, needsHealthData }, weightUnit) {

@@ -1,5 +1,6 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 import { Button, Card, ListRow, showToast, Typography } from '@/shared/components';
 import { colors } from '@/shared/theme';
@@ -9,7 +10,8 @@ import { getStoreText } from '../utils/getStoreText';
 const STATE_STYLES = {
   checking: { color: colors.textSecondary },
   unlinked: { color: colors.textSecondary },
-  unavailable: { color: colors.warning, hasStoreLink: true },
+  // Health Connect can be installed, but Apple Health cannot.
+  unavailable: { color: colors.warning, hasStoreLink: Platform.OS === 'android' },
   noData: { color: colors.warning, hasStoreLink: true },
   failed: { color: colors.warning },
   partial: { color: colors.success, hasStoreLink: true },
