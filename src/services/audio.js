@@ -54,9 +54,15 @@ async function startRecorder() {
   await setAudioMode({ allowsRecording: true });
   const { AudioRecorder } = AudioModule;
   const recorder = new AudioRecorder(RECORDING_OPTIONS);
-  await recorder.prepareToRecordAsync();
-  recorder.record();
-  await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  try {
+    await recorder.prepareToRecordAsync();
+    recorder.record();
+    await activateKeepAwakeAsync(KEEP_AWAKE_TAG);
+  } catch (error) {
+    // The caller gets no Recorder, so nothing else would turn the microphone off.
+    recorder.release();
+    throw error;
+  }
 
   return {
     getStatus() {

@@ -40,6 +40,23 @@ function deleteIfExists(fileOrDirectory) {
   if (fileOrDirectory.exists) fileOrDirectory.delete();
 }
 
+/** Deletes what a full disk leaves of `file`, as that would later be read as the whole file. */
+async function writeCompleteFile(file, expectedSize, writeContent) {
+  try {
+    await writeContent(prepareDestination(file));
+    if (file.size !== expectedSize) {
+      throw new Error(`file.size must be ${expectedSize}, received ${file.size}`);
+    }
+  } catch (error) {
+    deleteIfExists(file);
+    throw error;
+  }
+}
+
+function copyFile(source, destination) {
+  return writeCompleteFile(destination, source.size, (file) => source.copy(file));
+}
+
 /** @returns {MediaFileService} */
 export function createMediaFileService() {
   return {
@@ -47,17 +64,18 @@ export function createMediaFileService() {
       await new File(sourceUri).move(prepareDestination(getCopies(uid, mediaPath).cached));
     },
     async saveBytes(uid, mediaPath, bytes) {
-      prepareDestination(getCopies(uid, mediaPath).cached).write(bytes);
+      const { cached } = getCopies(uid, mediaPath);
+      await writeCompleteFile(cached, bytes.length, (file) => file.write(bytes));
     },
     async retainFile(uid, mediaPath) {
       const { cached, retained } = getCopies(uid, mediaPath);
-      if (!retained.exists) await cached.copy(prepareDestination(retained));
+      if (!retained.exists) await copyFile(cached, retained);
     },
     releaseFile: async (uid, mediaPath) => deleteIfExists(getCopies(uid, mediaPath).retained),
     async getFileUri(uid, mediaPath) {
       // The URI is always the cached copy's, so it stays valid when the file is released.
       const { cached, retained } = getCopies(uid, mediaPath);
-      if (!cached.exists && retained.exists) await retained.copy(prepareDestination(cached));
+      if (!cached.exists && retained.exists) await copyFile(retained, cached);
       return cached.exists ? cached.uri : undefined;
     },
     readBase64: async (uid, mediaPath) => findCopy(uid, mediaPath)?.base64(),

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { createMediaFileService } from './mediaFiles';
 
 const MEDIA_PATH = 'audio/1.m4a';
@@ -23,6 +23,16 @@ it('lets the system remove a released file', async () => {
   clearCache();
 
   expect(await mediaFiles.getFileUri('ann', MEDIA_PATH)).toBeUndefined();
+});
+
+it('keeps no partial file when the disk is full', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(function writeFirstByte(bytes) {
+    this.write(bytes.slice(0, 1));
+  });
+
+  await expect(mediaFiles.saveBytes('ann', 'audio/2.m4a', BYTES)).rejects.toThrow('received 1');
+
+  expect(await mediaFiles.listFiles('ann')).toEqual([MEDIA_PATH]);
 });
 
 it('lists a retained file once', async () => {

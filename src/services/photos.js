@@ -36,10 +36,9 @@ export function createPhotoService() {
       const { canceled, assets } = await launchPicker({ mediaTypes: ['images'] });
       if (canceled) return null;
 
-      const photo = await encodePhoto(assets[0].uri);
       // The picker's copy in the cache directory still has its metadata.
-      new File(assets[0].uri).delete();
-      return photo;
+      const [{ uri }] = assets;
+      return encodePhoto(uri).finally(() => new File(uri).delete());
     },
   };
 }
