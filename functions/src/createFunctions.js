@@ -21,6 +21,9 @@ import { jobs, routes } from './registry.js';
  * @property {import('./adapters/languageModel/languageModel.js').LanguageModel} languageModel
  */
 
+/** An upload of MAX_MEDIA_BYTES holds about 20 MiB until it is saved. */
+const API_OPTIONS = { memory: '1GiB', concurrency: 40 };
+
 const TASK_OPTIONS = {
   retryConfig: { maxAttempts: 30, minBackoffSeconds: 10, maxBackoffSeconds: 3600 },
   rateLimits: { maxConcurrentDispatches: 50 },
@@ -64,7 +67,7 @@ export function createFunctions({ createAdapters, secrets = [] }) {
   }
 
   return {
-    api: onRequest(options, (request, response) => {
+    api: onRequest({ ...options, ...API_OPTIONS }, (request, response) => {
       api ??= createApi(getDependencies(), routes);
       api(request, response);
     }),

@@ -55,6 +55,16 @@ it('exempts only the expected routes from the token', () => {
   ]);
 });
 
+it('forbids caching a response', async () => {
+  const { headers } = await fetch(`${backend.apiUrl}/exportAll`, {
+    method: 'POST',
+    headers: { ...accounts.active.headers, 'Content-Type': 'application/json' },
+    body: '{}',
+  });
+
+  expect(headers.get('Cache-Control')).toBe('no-store');
+});
+
 const isPost = (route) => route.method !== 'get';
 const buildOversizedBody = (route) =>
   JSON.stringify({ text: 'x'.repeat(route.maxBodyBytes ?? 100_000) });

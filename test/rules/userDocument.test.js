@@ -47,6 +47,14 @@ describe('the user document', () => {
     await expectDenied(owner.update({ [field]: value }));
   });
 
+  it.each(['😀', 'ש', '睡'])(
+    'accepts the longest goalsText of %s that the app allows',
+    async (text) => {
+      const { owner } = await createReferences();
+      await expectAllowed(owner.update({ goalsText: text.repeat(1000 / text.length) }));
+    },
+  );
+
   it('refuses goalsText before consent', async () => {
     const { owner } = await createReferences({ user: { processingConsent: undefined } });
     await expectDenied(owner.update({ goalsText: 'More energy' }));

@@ -55,6 +55,8 @@ export function createApi(dependencies, routes) {
 
   for (const route of routes) {
     api[route.method ?? 'post'](`/${route.name}`, async (request, response) => {
+      // iOS may keep the response in its URL cache, which sign-out does not clear.
+      response.set('Cache-Control', 'no-store');
       const now = dependencies.getCurrentTime();
       const caller = await authorizeRequest(dependencies, { request, access: route.access, now });
       const body = parseInput(route, request);

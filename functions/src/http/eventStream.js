@@ -10,7 +10,7 @@ export function createStreamHandler(handle) {
     const sendEvent = (event) => response.write(`data: ${JSON.stringify(event)}\n\n`);
     const sendChunk = (chunk) => sendEvent({ chunk });
 
-    response.set({ 'Content-Type': 'text/event-stream', 'Cache-Control': 'no-store' });
+    response.set('Content-Type', 'text/event-stream');
     try {
       sendEvent({ result: await handle(dependencies, { ...call, sendChunk }) });
     } catch (error) {

@@ -6,5 +6,5 @@ export async function getMedia({ fileStore }, { uid, body, response }) {
   const file = await fileStore.readFile(getStoragePath(uid, body.path));
   if (!file) throw new ApiError(HTTP_STATUS.notFound, 'not_found', `No file at path ${body.path}`);
 
-  response.set({ 'Content-Type': file.contentType, 'Cache-Control': 'no-store' }).send(file.bytes);
+  response.set('Content-Type', file.contentType).send(file.bytes);
 }
