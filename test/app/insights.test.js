@@ -1,4 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setUpDeviceClock } from '../support/alarmActions';
 import { openAnalyzedAccount, openInsightsView } from '../support/insightActions';
 import { buildExperimentHistory, buildMagnesiumHistory } from '../support/insightFixtures.mjs';
 import { openTab, pressControl, setUpApp } from '../support/setUpApp';
@@ -59,4 +61,20 @@ it('stops an experiment while offline', async () => {
   await pressControl('Stop');
 
   expect(await screen.findByRole('heading', { name: 'Stopped early' })).toBeOnTheScreen();
+});
+
+describe('when a month begins offline', () => {
+  setUpDeviceClock();
+
+  it('keeps the charts', async () => {
+    await openAnalyzedAccount(app, buildMagnesiumHistory());
+    await openInsightsView('Charts');
+    await screen.findByLabelText(/^Energy · 30 days: 29 days recorded/);
+    app.setFakeState('network', { isOnline: false });
+
+    jest.setSystemTime(new Date('2025-07-01T08:00'));
+    act(() => focusManager.onFocus());
+
+    expect(await screen.findByLabelText(/^Energy · 30 days: 8 days recorded/)).toBeOnTheScreen();
+  });
 });

@@ -25,10 +25,15 @@ function isRating(metric) {
   return metric === 'mood' || metric === 'energy';
 }
 
+/** Joins figures and their units with no-break spaces. */
+export function joinUnits(...parts) {
+  return parts.join('\u00a0');
+}
+
 function formatDuration(totalMinutes) {
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return joinUnits(minutes, 'min');
+  return minutes === 0 ? joinUnits(hours, 'h') : joinUnits(hours, 'h', minutes, 'min');
 }
 
 /** Rounds `value` to the precision at which `metric` is shown. */
@@ -41,7 +46,7 @@ export function formatFigure(metric, value) {
   const figure = roundFigure(metric, value);
   if (isRating(metric)) return figure.toFixed(1);
   if (metric === 'sleepMinutes') return formatDuration(figure);
-  return metric === 'hrvMs' ? `${figure} ms` : figure.toLocaleString('en-GB');
+  return metric === 'hrvMs' ? joinUnits(figure, 'ms') : figure.toLocaleString('en-GB');
 }
 
 export function formatDayCount(dayCount) {

@@ -18,3 +18,10 @@ export function formatMetricValue(metric, value, { weightUnit = 'kg' } = {}) {
       return t(`health.values.${metric}`, { count: Math.round(value) });
   }
 }
+
+/** Like `formatMetricValue`, but an average rating always has one decimal: "3.0". */
+export function formatMetricAverage(metric, value) {
+  return metric === 'mood' || metric === 'energy'
+    ? t('common.number', { value, minimumFractionDigits: 1, maximumFractionDigits: 1 })
+    : formatMetricValue(metric, value);
+}

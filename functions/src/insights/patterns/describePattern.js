@@ -1,6 +1,6 @@
 import { mean } from 'jstat';
 import { isOvernightOutcome, METRIC_BY_OUTCOME } from '../../domain/insights.js';
-import { formatFigure, METRIC_NAMES, roundFigure, TAG_PHRASES } from '../wording.js';
+import { formatFigure, joinUnits, METRIC_NAMES, roundFigure, TAG_PHRASES } from '../wording.js';
 
 const UNITS = { mood: 'points', energy: 'points', sleep: 'min', hrv: 'ms' };
 const DAY_LAG_PHRASES = ['on days with', 'the day after', 'two days after', 'three days after'];
@@ -16,7 +16,7 @@ function describeEffect({ variableB, effect, onValues, offValues }) {
   const metric = METRIC_BY_OUTCOME[variableB];
   const size = Math.abs(roundFigure(metric, mean(onValues)) - roundFigure(metric, mean(offValues)));
   return variableB === 'sleep'
-    ? `${size} min ${effect > 0 ? 'longer' : 'shorter'}`
+    ? `${joinUnits(size, 'min')} ${effect > 0 ? 'longer' : 'shorter'}`
     : `${formatFigure(metric, size)} ${effect > 0 ? 'higher' : 'lower'}`;
 }
 

@@ -20,22 +20,22 @@ describe('describePattern', () => {
       ['mood', 0, -1],
     ],
     [
-      'Your sleep tends to be 65 min shorter the night after late screen time',
+      'Your sleep tends to be 65\u00a0min shorter the night after late screen time',
       { source: 'tag', keys: ['lateScreenTime'] },
       ['sleep', 1, -64.7],
     ],
     [
-      'Your HRV tends to be 6 ms higher two nights after more than 8,400 steps',
+      'Your HRV tends to be 6\u00a0ms higher two nights after more than 8,400 steps',
       { source: 'steps', keys: ['steps'], threshold: 8400.5 },
       ['hrv', 2, 6.2],
     ],
     [
-      'Your energy tends to be 0.5 higher after more than 7 h of sleep',
+      'Your energy tends to be 0.5 higher after more than 7\u00a0h of sleep',
       { source: 'sleep', keys: ['sleep'], threshold: 420 },
       ['energy', 0, 0.5],
     ],
     [
-      'Your sleep tends to be 45 min longer at weekends',
+      'Your sleep tends to be 45\u00a0min longer at weekends',
       { source: 'weekday', keys: ['weekday'] },
       ['sleep', 0, 45],
     ],

@@ -29,9 +29,9 @@ describe('summarizeWeek', () => {
 
     expect(summarizeRecords(records).items[0]).toEqual({
       subject: 'sleepMinutes',
-      text: 'Slept 7 h 24 min a night',
-      detail: 'Up from 6 h 53 min',
-      changeText: '+31 min',
+      text: 'Slept 7\u00a0h\u00a024\u00a0min a night',
+      detail: 'Up from 6\u00a0h\u00a053\u00a0min',
+      changeText: '+31\u00a0min',
       isImprovement: true,
     });
   });

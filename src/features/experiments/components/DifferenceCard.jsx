@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Card, Typography } from '@/shared/components';
 import { DotPlot } from '@/shared/components/charts/DotPlot';
 import { colors, containerPresets } from '@/shared/theme';
-import { formatMetricValue } from '@/shared/utils/metricFormats';
+import { formatMetricAverage } from '@/shared/utils/metricFormats';
 import { METRIC_STYLES } from '@/shared/utils/metricStyles';
 import { LagBadge } from './LagBadge';
 import { RangeBar } from './RangeBar';
@@ -14,7 +14,7 @@ export function DifferenceCard({ metric, result }) {
   const isUnclear = result.verdict === 'unclear';
   const color = isUnclear ? colors.textSecondary : METRIC_STYLES[metric].color;
   const formatDifference = (value) =>
-    `${value < 0 ? '−' : '+'}${formatMetricValue(metric, Math.abs(value))}`;
+    `${value < 0 ? '−' : '+'}${formatMetricAverage(metric, Math.abs(value))}`;
   const [low, high] = result.range.map(formatDifference);
 
   return (

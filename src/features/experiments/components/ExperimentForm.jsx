@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -27,6 +28,7 @@ import { LimitsRow } from './LimitsRow';
 
 export function ExperimentForm({ item, initialOutcome = 'energy', isPending, error, onSubmit }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { healthLinked } = useUser();
   const resultDate = getResultDate(planExperimentDates(useToday()));
@@ -74,29 +76,39 @@ export function ExperimentForm({ item, initialOutcome = 'energy', isPending, err
           onChange={outcome.onChange}
         />
       </Section>
-      {needsHealth && <Notice message={t('experiments.setup.needsHealth')} />}
-      <ListGroup>
-        <ListRow
-          icon={Shuffle}
-          color={colors.supplement}
-          title={t('experiments.setup.plan.title')}
-          subtitle={t('experiments.setup.plan.message')}
+      {needsHealth && (
+        <Notice
+          message={t('experiments.setup.needsHealth')}
+          actionLabel={t('health.connect')}
+          onAction={() => navigation.navigate('HealthStatus')}
         />
-        <ListRow
-          icon={CalendarCheck}
-          color={colors.accent}
-          title={t('experiments.setup.logging.title', { context: isOvernight ? 'overnight' : '' })}
-          subtitle={t('experiments.setup.logging.message', {
-            date: formatDate(resultDate, 'dayMonth'),
-          })}
-        />
-        <LimitsRow />
-      </ListGroup>
+      )}
       <CheckboxCard
         label={t('experiments.setup.confirmation')}
         value={confirmation.value}
         onChange={confirmation.onChange}
       />
+      <Section title={t('experiments.setup.method')}>
+        <ListGroup>
+          <ListRow
+            icon={Shuffle}
+            color={colors.supplement}
+            title={t('experiments.setup.plan.title')}
+            subtitle={t('experiments.setup.plan.message')}
+          />
+          <ListRow
+            icon={CalendarCheck}
+            color={colors.accent}
+            title={t('experiments.setup.logging.title', {
+              context: isOvernight ? 'overnight' : '',
+            })}
+            subtitle={t('experiments.setup.logging.message', {
+              date: formatDate(resultDate, 'dayMonth'),
+            })}
+          />
+          <LimitsRow />
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }

@@ -21,8 +21,7 @@ export function ChartsView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { healthLinked } = useUser();
-  const { dailyMetrics, ...query } = useRecentMetrics();
-  const defaultDayCount = dailyMetrics.length > 7 ? 30 : 7;
+  const { dailyMetrics, defaultDayCount, ...query } = useRecentMetrics();
   const [dayCount = defaultDayCount, setDayCount] = useState();
   const metrics = TREND_METRICS.filter(
     (metric) => healthLinked || dailyMetrics.some((day) => day[metric]),

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
 import { ITEM_STYLES } from '@/features/calendar/utils/itemStyles';
-import { Button, Card, ListRow, Section } from '@/shared/components';
+import { ListGroup, ListRow, Section, Typography } from '@/shared/components';
+import { EXPERIMENT_DAY_COUNT } from '@morrow/functions/domain/experiments';
 
 /** The supplements and habits that have too few off days for any pattern. */
 export function DailyItems({ items }) {
@@ -12,24 +12,21 @@ export function DailyItems({ items }) {
 
   return (
     <Section title={t('insights.patterns.daily.title')}>
-      {items.map(({ id, kind, name }) => (
-        <Card key={id}>
+      <Typography preset="secondary">
+        {t('insights.patterns.daily.message', { count: items.length })}
+      </Typography>
+      <ListGroup>
+        {items.map(({ id, kind, name }) => (
           <ListRow
-            isFlush
+            key={id}
             {...ITEM_STYLES[kind]}
             title={name}
-            subtitle={t('insights.patterns.daily.message')}
-          />
-          <Button
-            isCompact
-            variant="secondary"
-            icon={FlaskConical}
-            label={t('insights.patterns.daily.action')}
+            subtitle={t('insights.patterns.test', { dayCount: EXPERIMENT_DAY_COUNT })}
             aria-label={t('insights.patterns.daily.actionLabel', { name })}
             onPress={() => navigation.navigate('ExperimentSetup', { itemId: id })}
           />
-        </Card>
-      ))}
+        ))}
+      </ListGroup>
     </Section>
   );
 }

@@ -5,8 +5,9 @@ import { METRIC_AXES } from '@/shared/components/charts/metricAxes';
 import { TimeSeriesChart } from '@/shared/components/charts/TimeSeriesChart';
 import { useToday } from '@/shared/hooks/useClock';
 import { containerPresets, spacing } from '@/shared/theme';
-import { formatMetricValue } from '@/shared/utils/metricFormats';
+import { formatMetricAverage, formatMetricValue } from '@/shared/utils/metricFormats';
 import { METRIC_STYLES } from '@/shared/utils/metricStyles';
+import { formatNumber } from '@/shared/utils/numberFormats';
 import { addDays } from '@morrow/functions/domain/dates';
 import { listMetricPoints } from '@morrow/functions/domain/insights';
 import { summarizePeriod } from '../utils/summarizePeriod';
@@ -20,6 +21,9 @@ export function MetricCard({ metric, dailyMetrics, dayCount, trailing }) {
   const summary = summarizePeriod({ metric, points, startDate, today });
   const title = t('insights.charts.title', { metric: t(`common.metrics.${metric}`), dayCount });
   const formatValue = (value) => formatMetricValue(metric, value);
+  // The title already says "steps".
+  const formatAverage = (value) =>
+    metric === 'steps' ? formatNumber(value) : formatMetricAverage(metric, value);
 
   return (
     <Card>
@@ -28,7 +32,7 @@ export function MetricCard({ metric, dailyMetrics, dayCount, trailing }) {
           <Typography preset="label">{title}</Typography>
           {summary && (
             <View style={styles.summary}>
-              <Typography preset="figure">{formatValue(summary.average)}</Typography>
+              <Typography preset="figure">{formatAverage(summary.average)}</Typography>
               <Typography preset="secondary">
                 {t('insights.charts.average', { context: summary.trend })}
               </Typography>

@@ -3,23 +3,29 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Card, Typography } from '@/shared/components';
 import { colors, containerPresets, spacing } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
-import { addDays } from '@morrow/functions/domain/dates';
+import { addDays, getMonth } from '@morrow/functions/domain/dates';
 import { MIN_WEEKLY_DAY_COUNT } from '@morrow/functions/domain/insights';
 import { ObservationRow } from './ObservationRow';
 import { SUBJECT_STYLES } from '../utils/subjectStyles';
 
 export function WeeklyCard({ card: { weekStart, loggedDayCount, headline, items } }) {
   const { t } = useTranslation();
+  const weekEnd = addDays(weekStart, 6);
+  const dateRange =
+    getMonth(weekStart) === getMonth(weekEnd)
+      ? t('insights.weekly.dayRange', {
+          startDay: Number(weekStart.slice(-2)),
+          end: formatDate(weekEnd, 'dayMonth'),
+        })
+      : t('insights.weekly.dateRange', {
+          start: formatDate(weekStart, 'dayShortMonth'),
+          end: formatDate(weekEnd, 'dayShortMonth'),
+        });
 
   return (
     <Card tint={SUBJECT_STYLES[items[0]?.subject]?.color} style={styles.card}>
       <View style={styles.header}>
-        <Typography preset="label">
-          {t('insights.weekly.dateRange', {
-            start: formatDate(weekStart, 'dayShortMonth'),
-            end: formatDate(addDays(weekStart, 6), 'dayShortMonth'),
-          })}
-        </Typography>
+        <Typography preset="label">{dateRange}</Typography>
         <Badge label={t('insights.daysLogged', { count: loggedDayCount })} />
       </View>
       <Typography role="heading" preset="heading">
@@ -43,6 +49,6 @@ export function WeeklyCard({ card: { weekStart, loggedDayCount, headline, items 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   header: { ...containerPresets.wrappingRow, justifyContent: 'space-between' },
-  observations: { marginVertical: -spacing.sm },
+  observations: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -25,7 +25,12 @@ export function WeeklyView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { cards, ...query } = useWeeklyCards();
-  const { dailyMetrics, loggedDayCount, status: metricsStatus } = useRecentMetrics();
+  const {
+    dailyMetrics,
+    loggedDayCount,
+    defaultDayCount,
+    status: metricsStatus,
+  } = useRecentMetrics();
   const isBelowGate = metricsStatus === 'ready' && loggedDayCount < MIN_PATTERN_DAY_COUNT;
   const { unseenWeekStart, markWeekSeen } = useUnseenWeeklyCard();
   const isVisible = useIsFocused() && query.status === 'ready';
@@ -53,7 +58,7 @@ export function WeeklyView() {
         <MetricCard
           metric="energy"
           dailyMetrics={dailyMetrics}
-          dayCount={30}
+          dayCount={defaultDayCount}
           trailing={
             <IconButton
               variant="plain"

@@ -1,5 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Screen, SegmentedControl, TitleBar } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 import { ChartsView } from '../components/ChartsView';
@@ -10,11 +11,17 @@ const VIEWS = { weekly: WeeklyView, patterns: PatternsView, charts: ChartsView }
 
 export function InsightsScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const scrollRef = useRef(null);
   const view = route.params?.view ?? 'weekly';
   const SelectedView = VIEWS[view];
 
-  return (
-    <Screen hasTabBar isScrollable={false} header={<TitleBar title={t('common.tabs.Insights')} />}>
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [view]);
+
+  const header = (
+    <>
+      <TitleBar title={t('common.tabs.Insights')} />
       <View style={styles.viewPicker}>
         <SegmentedControl
           label={t('insights.viewLabel')}
@@ -26,19 +33,16 @@ export function InsightsScreen({ navigation, route }) {
           onChange={(value) => navigation.setParams({ view: value })}
         />
       </View>
-      <ScrollView key={view} contentContainerStyle={styles.content}>
-        <SelectedView />
-      </ScrollView>
+    </>
+  );
+
+  return (
+    <Screen hasTabBar header={header} scrollRef={scrollRef}>
+      <SelectedView />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  viewPicker: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.lg,
-  },
+  viewPicker: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

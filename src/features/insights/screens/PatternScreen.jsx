@@ -39,6 +39,8 @@ export function PatternScreen({ navigation, route }) {
             icon={Telescope}
             title={t('insights.patterns.withdrawn.title')}
             message={t('insights.patterns.withdrawn.message')}
+            actionLabel={t('insights.patterns.withdrawn.action')}
+            onAction={navigation.goBack}
           />
         )}
         {items.length > 1 && testButtons}

@@ -26,10 +26,12 @@ export function ChartCursor({ points, formatValue, width, scaleDate, scaleValue 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onUpdate(selectNearestPoint)
     .onEnd(() => setSelectedDate(undefined));
   const tap = Gesture.Tap()
     .runOnJS(true)
+    .maxDistance(2 * DRAG_THRESHOLD)
     .onStart((event) => (point ? setSelectedDate(undefined) : selectNearestPoint(event)));
   const x = point && scaleDate(point.date);
 

@@ -1,12 +1,11 @@
 import { scalePoint } from 'd3-scale';
 import { t } from 'i18next';
-import { View } from 'react-native';
-import { containerPresets } from '@/shared/theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, containerPresets, spacing } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { listDates } from '@morrow/functions/domain/dates';
-import { Typography } from '../Typography';
 import { ChartCursor } from './ChartCursor';
-import { ChartFrame } from './ChartFrame';
+import { AxisLabel, ChartFrame } from './ChartFrame';
 import { computeTicks, computeUsualRange } from './chartSeries';
 import { DateAxis } from './DateAxis';
 import { BarMarks, LineMarks, RangeBand, TargetLine } from './SeriesMarks';
@@ -73,7 +72,9 @@ export function TimeSeriesChart({
     if (points.length === 0) {
       return (
         <View style={[containerPresets.fill, containerPresets.centered]}>
-          <Typography preset="secondary">{t('insights.chart.empty')}</Typography>
+          <AxisLabel preset="secondary" isCentered style={styles.emptyLabel}>
+            {t('insights.chart.empty')}
+          </AxisLabel>
         </View>
       );
     }
@@ -95,3 +96,7 @@ export function TimeSeriesChart({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyLabel: { paddingHorizontal: spacing.xs, backgroundColor: colors.card },
+});
