@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import { test } from './fixtures.mjs';
 
+const WHEEL_ITEM_HEIGHT = 76;
+
 function ringAlarm(page) {
   return page.evaluate(() => globalThis.devServices.push.systemAlarm.ringNow());
 }
@@ -14,7 +16,7 @@ test('alarm', async ({ page, preview }) => {
   await preview.setFakeState('watch', { isPaired: true });
   await preview.pressControl('Set alarm');
   await page.getByRole('slider', { name: 'Wake me by, hour' }).hover();
-  await page.mouse.wheel(0, -64);
+  await page.mouse.wheel(0, -WHEEL_ITEM_HEIGHT);
   await preview.captureScreen('alarm', 'Rings between 05:32 and 06:00');
 
   await preview.pressControl(/^Sound/);

@@ -1,8 +1,14 @@
 import { test } from './fixtures.mjs';
 
-test('goals with history', async ({ preview }) => {
+test('goals with history', async ({ page, preview }) => {
   await preview.openAccount({ historyDayCount: 90 });
   await preview.pressControl('Goals tab', 'tab');
+  const unlinkedText = page.getByText("This phone isn't sharing");
+  await unlinkedText.scrollIntoViewIfNeeded();
+  await preview.captureScreen('goals-unlinked');
+  await preview.pressControl('Connect health data');
+  await unlinkedText.waitFor({ state: 'hidden' });
+  await page.getByText('Met today').evaluate((element) => element.scrollIntoView(false));
   await preview.captureScreen('goals-list', 'to go');
 
   await preview.pressControl(/^Walk 8,000 steps/);
@@ -53,4 +59,13 @@ test('goals without health data', async ({ preview }) => {
   await preview.pressControl('Open Apple Health');
   await preview.pressControl('Connect health data');
   await preview.captureScreen('health-connected', 'Last synced today');
+  await preview.setFakeState('health', { access: 'partial' });
+  await preview.pressControl('Resync');
+  await preview.captureScreen('health-partial', 'Missing something you track?');
+  await preview.setFakeState('health', { readOutcome: 'failure' });
+  await preview.pressControl('Resync');
+  await preview.captureScreen('health-failed', 'Nothing is lost');
+  await preview.setFakeState('health', { access: 'unavailable' });
+  await preview.pressControl('Resync');
+  await preview.captureScreen('health-unavailable', "This device doesn't offer");
 });
