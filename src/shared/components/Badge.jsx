@@ -3,7 +3,14 @@ import { applyOpacity, colors, radius, sizes, spacing } from '@/shared/theme';
 import { Typography } from './Typography';
 
 /** A tinted pill that states a value. For one that can be pressed, use Chip. */
-export function Badge({ label, icon: Icon, color = colors.textSecondary, isLarge = false, style }) {
+export function Badge({
+  label,
+  icon: Icon,
+  color = colors.textSecondary,
+  isLarge = false,
+  style,
+  ...textProps
+}) {
   const tintStyle = {
     backgroundColor: applyOpacity(color, 0.1),
     borderColor: applyOpacity(color, 0.32),
@@ -11,7 +18,12 @@ export function Badge({ label, icon: Icon, color = colors.textSecondary, isLarge
   return (
     <View style={[styles.badge, isLarge && styles.large, tintStyle, style]}>
       {Icon && <Icon size={sizes.smallIcon} color={color} />}
-      <Typography preset={isLarge ? 'control' : 'badge'} color={color} style={styles.label}>
+      <Typography
+        preset={isLarge ? 'control' : 'badge'}
+        color={color}
+        style={styles.label}
+        {...textProps}
+      >
         {label}
       </Typography>
     </View>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, sizes } from '@/shared/theme';
+import { colors, sizes, spacing } from '@/shared/theme';
 import { Badge } from './Badge';
 import { Touchable } from './Touchable';
 
@@ -26,6 +26,11 @@ export function Chip({ label, icon, color = colors.textPrimary, isSelected, ...t
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   unselected: { backgroundColor: colors.card, borderColor: colors.border },
 });

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { applyOpacity, colors, containerPresets, radius, spacing } from '@/shared/theme';
 import { Button } from './Button';
@@ -41,9 +42,11 @@ export function confirmDiscard() {
 
 export function ConfirmationHost() {
   const request = useConfirmationStore((state) => state.request);
+  const insets = useSafeAreaInsets();
   useEffect(() => cancelConfirmation, []);
   if (!request) return null;
 
+  const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.sm;
   return (
     <Modal
       transparent
@@ -52,7 +55,10 @@ export function ConfirmationHost() {
       aria-label={request.title}
       onRequestClose={cancelConfirmation}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
+      <ScrollView
+        style={styles.backdrop}
+        contentContainerStyle={[styles.container, { paddingVertical }]}
+      >
         <View style={styles.dialog}>
           <Typography role="heading" preset="heading">
             {request.title}
@@ -78,7 +84,7 @@ export function ConfirmationHost() {
 
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: applyOpacity(colors.backdrop, 0.7) },
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  container: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xl },
   dialog: {
     ...containerPresets.card,
     gap: 10,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { containerPresets, sizes, spacing } from '@/shared/theme';
+import { containerPresets, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -18,7 +18,13 @@ export function NavigationBar({ title, leading, trailing, children }) {
       )}
       <View style={containerPresets.fill}>
         {title ? (
-          <Typography role="heading" preset="subheading" numberOfLines={1} isCentered>
+          <Typography
+            role="heading"
+            preset="subheading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            isCentered
+          >
             {title}
           </Typography>
         ) : (

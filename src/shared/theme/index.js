@@ -1,3 +1,3 @@
 export { containerPresets } from './containerPresets';
-export { textPresets } from './textPresets';
+export { MAX_BAR_FONT_SCALE, textPresets } from './textPresets';
 export { applyOpacity, colors, durations, radius, sizes, spacing, sunriseColors } from './tokens';

@@ -6,6 +6,9 @@ function createPreset(fontSize, lineHeight, fontWeight, overrides) {
 
 const tabularFigures = { fontVariant: ['tabular-nums'] };
 
+/** The limit for text in a fixed bar, which would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const textPresets = {
   clock: createPreset(88, 100, '700', { letterSpacing: -3, ...tabularFigures }),
   wheel: createPreset(64, 74, '700', { letterSpacing: -2, ...tabularFigures }),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, IconDisc, Touchable, Typography } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
-import { colors, containerPresets, sizes } from '@/shared/theme';
+import { colors, containerPresets, sizes, spacing } from '@/shared/theme';
 import { METRIC_STYLES } from '@/shared/utils/metricStyles';
 import { CheckInSheet } from './CheckInSheet';
 import { useDailyLog } from '../hooks/useDailyLog';
@@ -36,7 +36,7 @@ export function CheckInBanner() {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-  card: { ...containerPresets.row, gap: 0, padding: 6 },
+  touchTarget: { flexGrow: 1, paddingVertical: spacing.xs },
+  card: { ...containerPresets.row, flexGrow: 1, gap: 0, padding: 6 },
   title: { flexGrow: 1, marginLeft: 6 },
 });

@@ -20,8 +20,8 @@ export function RatingField({ control, metric }) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <Typography aria-hidden preset="label" style={containerPresets.fill}>
+      <View style={[styles.row, styles.header]}>
+        <Typography aria-hidden preset="label">
           {label}
         </Typography>
         {value ? (
@@ -55,5 +55,6 @@ export function RatingField({ control, metric }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'space-between' },
   row: { ...containerPresets.row, gap: 6, minHeight: sizes.touchTarget },
 });

@@ -63,7 +63,7 @@ export function MorningCheckInScreen({ navigation }) {
       }
     >
       <View style={styles.greeting}>
-        <Typography role="heading" preset="title">
+        <Typography role="heading" preset="title" maxFontSizeMultiplier={1}>
           {t(`checkin.morning.greetings.${dayPeriod}`)}
         </Typography>
       </View>

@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton, Typography } from '@/shared/components';
 import { useLocalValue } from '@/shared/hooks/useLocalValue';
-import { colors, containerPresets, sizes, spacing, textPresets } from '@/shared/theme';
+import {
+  colors,
+  containerPresets,
+  MAX_BAR_FONT_SCALE,
+  sizes,
+  spacing,
+  textPresets,
+} from '@/shared/theme';
 import { LOCAL_VALUES } from '@/storage/storageKeys';
 import { MAX_ENTRY_LENGTH } from '@morrow/functions/domain/entries';
 import { PhotoButton } from './PhotoButton';
@@ -25,7 +32,12 @@ function LengthCounter({ length }) {
   const excessLength = length - MAX_ENTRY_LENGTH;
   const counter = t('common.lengthCounter', { length, limit: MAX_ENTRY_LENGTH });
   return (
-    <Typography preset="caption" color={excessLength > 0 && colors.danger} isCentered>
+    <Typography
+      preset="caption"
+      color={excessLength > 0 && colors.danger}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      isCentered
+    >
       {excessLength > 0 ? `${counter} · ${t('common.tooLong', { count: excessLength })}` : counter}
     </Typography>
   );
@@ -39,7 +51,8 @@ export function Composer({ inputRef, onSend }) {
   const voiceDrafts = useVoiceDrafts().drafts;
   const [openDraftId, setOpenDraftId] = useState(null);
   const openDraft = voiceDrafts.find(({ id }) => id === openDraftId);
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const { height, fontScale } = useWindowDimensions();
+  const maxHeight = height * MAX_HEIGHT_RATIO * Math.min(fontScale, MAX_BAR_FONT_SCALE);
   const text = draft.trim();
 
   async function sendDraft() {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '@/shared/components';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
-import { colors, spacing } from '@/shared/theme';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
 
 export function OfflineNote() {
   const { t } = useTranslation();
@@ -13,6 +13,7 @@ export function OfflineNote() {
       icon={WifiOff}
       color={colors.sleep}
       label={t('journal.status.offline')}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       style={styles.note}
     />
   );

@@ -2,7 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PulsingView, Typography } from '@/shared/components';
-import { colors, containerPresets, radius, sizes, spacing } from '@/shared/theme';
+import {
+  colors,
+  containerPresets,
+  MAX_BAR_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@/shared/theme';
 import { MAX_RECORDING_DURATION_MS } from '@morrow/functions/domain/media';
 import { Waveform } from './Waveform';
 import { formatDuration } from '../utils/recordingFormats';
@@ -29,7 +36,11 @@ export function RecordingBar({ durationMs, levels, isHeld }) {
       {isHeld && (
         <View style={styles.hint}>
           <ChevronLeft size={sizes.smallIcon} color={colors.textSubtle} />
-          <Typography preset="caption" style={styles.hintText}>
+          <Typography
+            preset="caption"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.hintText}
+          >
             {t('journal.voice.slideToCancel')}
           </Typography>
         </View>

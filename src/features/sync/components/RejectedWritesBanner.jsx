@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertText, Button, Sheet } from '@/shared/components';
-import { colors, containerPresets, sizes, spacing } from '@/shared/theme';
+import { colors, containerPresets, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { useQueuedWrites } from '@/storage/useQueuedWrites';
 import { RejectedWriteCard } from './RejectedWriteCard';
 
@@ -18,6 +18,7 @@ function Banner({ writes }) {
       <CloudAlert size={sizes.icon} color={colors.warning} />
       <AlertText
         preset="control"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         message={t('sync.rejected', { count: writes.length })}
         style={containerPresets.fill}
       />
