@@ -1,60 +1,12 @@
-import JSZip from 'jszip';
 import { listExportFiles } from './listExportFiles';
+import { writeArchive } from './writeArchive';
 import { splitIntoParts } from '../utils/splitIntoParts';
 
-/** Only one part's files are in memory at a time. */
 const MAX_PART_BYTES = 100_000_000;
-const DOWNLOAD_CONCURRENCY = 6;
-const BYTES_PER_YIELD = 1_000_000;
-
-async function loadArchive(files, addProgress) {
-  const archive = new JSZip();
-  for (let index = 0; index < files.length; index += DOWNLOAD_CONCURRENCY) {
-    await Promise.all(
-      files
-        .slice(index, index + DOWNLOAD_CONCURRENCY)
-        .map(async ({ path, byteCount, loadBytes }) => {
-          archive.file(path, await loadBytes());
-          addProgress(byteCount);
-        }),
-    );
-  }
-  return archive;
-}
-
-function writeArchive(archive, fileHandle, addProgress) {
-  // Photos and audio are already compressed.
-  const stream = archive.generateInternalStream({ type: 'uint8array', compression: 'STORE' });
-  let unreportedBytes = 0;
-
-  function writeChunk(bytes) {
-    fileHandle.writeBytes(bytes);
-    unreportedBytes += bytes.length;
-    if (unreportedBytes < BYTES_PER_YIELD) return;
-
-    addProgress(unreportedBytes);
-    unreportedBytes = 0;
-    // JSZip continues through setImmediate, a microtask in React Native, which blocks rendering.
-    stream.pause();
-    setTimeout(() => stream.resume());
-  }
-
-  return new Promise((resolve, reject) => {
-    stream.on('data', (bytes) => {
-      try {
-        writeChunk(bytes);
-      } catch (error) {
-        stream.pause();
-        reject(error);
-      }
-    });
-    stream.on('error', reject).on('end', resolve).resume();
-  });
-}
 
 /**
  * Writes all of the user's data to ZIP files, and resolves to their names. Rejects if `signal` is
- * aborted. `onProgress` receives a fraction from 0 to 1.
+ * aborted. `onProgress` receives a fraction from 0 to 1, at most once per percent.
  */
 export async function createExport({ session, services, today, signal, onProgress }) {
   const { exportFiles, mediaFiles } = services;
@@ -64,13 +16,14 @@ export async function createExport({ session, services, today, signal, onProgres
 
   exportFiles.deleteAllFiles();
   const files = await listExportFiles({ session, mediaFiles, throwIfCancelled });
-  // Each byte counts twice: when it is loaded and when it is written.
-  const totalBytes = 2 * files.reduce((sum, file) => sum + file.byteCount, 0);
-  let completedBytes = 0;
+  const totalBytes = files.reduce((sum, file) => sum + file.byteCount, 0);
+  let writtenBytes = 0;
+  let reportedPercent = 0;
   function addProgress(byteCount) {
-    throwIfCancelled();
-    completedBytes += byteCount;
-    onProgress(Math.min(1, completedBytes / totalBytes));
+    writtenBytes += byteCount;
+    const percent = Math.min(100, Math.floor((100 * writtenBytes) / totalBytes));
+    if (percent > reportedPercent) onProgress(percent / 100);
+    reportedPercent = percent;
   }
 
   const parts = splitIntoParts(files, MAX_PART_BYTES);
@@ -78,9 +31,13 @@ export async function createExport({ session, services, today, signal, onProgres
     (_, index) => `morrow-${today}${parts.length > 1 ? `-part-${index + 1}` : ''}.zip`,
   );
   for (const [index, part] of parts.entries()) {
-    const archive = await loadArchive(part, addProgress);
+    throwIfCancelled();
     const fileHandle = exportFiles.createFile(fileNames[index]);
-    await writeArchive(archive, fileHandle, addProgress).finally(() => fileHandle.close());
+    await writeArchive(part, (bytes) => {
+      throwIfCancelled();
+      fileHandle.writeBytes(bytes);
+      addProgress(bytes.length);
+    }).finally(() => fileHandle.close());
   }
   return fileNames;
 }
