@@ -1,27 +1,29 @@
-import { countDaysBetween, getWeekStart } from './dates.js';
+import { addDays, countDaysBetween, getWeekStart } from './dates.js';
 
-function listMetWeekStarts(dates, getWeeklyCount) {
-  const countsByWeekStart = new Map();
-  for (const weekStart of dates.map(getWeekStart)) {
-    countsByWeekStart.set(weekStart, (countsByWeekStart.get(weekStart) ?? 0) + 1);
+/** The age of a day or week is 0 for the one that contains today, 1 for the one before, and so on. */
+
+function listMetWeekAges(dates, { today, getWeeklyCount }) {
+  const currentWeekStart = getWeekStart(today);
+  const countsByWeekAge = new Map();
+  for (const date of dates) {
+    const weekAge = Math.ceil(countDaysBetween(date, currentWeekStart) / 7);
+    countsByWeekAge.set(weekAge, (countsByWeekAge.get(weekAge) ?? 0) + 1);
   }
-  return [...countsByWeekStart]
-    .filter(([weekStart, count]) => count >= getWeeklyCount(weekStart))
-    .map(([weekStart]) => weekStart);
+  return [...countsByWeekAge]
+    .filter(([weekAge, count]) => count >= getWeeklyCount(addDays(currentWeekStart, -7 * weekAge)))
+    .map(([weekAge]) => weekAge);
 }
 
-/** `metPeriodStarts` holds the first date of each met period, in ascending order. */
-function countConsecutivePeriods(metPeriodStarts, currentPeriodStart, periodDayCount) {
+function countConsecutivePeriods(metAges) {
   let streak = 0;
   let bestStreak = 0;
-  let latestPeriodAge = Infinity;
-  for (const periodStart of metPeriodStarts) {
-    const periodAge = countDaysBetween(periodStart, currentPeriodStart) / periodDayCount;
-    streak = periodAge === latestPeriodAge - 1 ? streak + 1 : 1;
+  let latestAge = Infinity;
+  for (const age of metAges.sort((first, second) => second - first)) {
+    streak = age === latestAge - 1 ? streak + 1 : 1;
     bestStreak = Math.max(bestStreak, streak);
-    latestPeriodAge = periodAge;
+    latestAge = age;
   }
-  return { currentStreak: latestPeriodAge <= 1 ? streak : 0, bestStreak };
+  return { currentStreak: latestAge <= 1 ? streak : 0, bestStreak };
 }
 
 /**
@@ -40,8 +42,10 @@ export function computeStreaks({
   today,
   getWeeklyCount = () => weeklyCount ?? 1,
 }) {
-  const dates = [...new Set(metDates)].filter((date) => date <= today).sort();
-  return frequency === 'weekly'
-    ? countConsecutivePeriods(listMetWeekStarts(dates, getWeeklyCount), getWeekStart(today), 7)
-    : countConsecutivePeriods(dates, today, 1);
+  const dates = [...new Set(metDates)].filter((date) => date <= today);
+  return countConsecutivePeriods(
+    frequency === 'weekly'
+      ? listMetWeekAges(dates, { today, getWeeklyCount })
+      : dates.map((date) => countDaysBetween(date, today)),
+  );
 }

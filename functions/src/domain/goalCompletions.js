@@ -56,17 +56,26 @@ export function getCompletionSource(goal, date) {
   return getGoalTarget(goal, date).type === 'manual' ? 'manual' : 'health';
 }
 
-/**
- * Returns the stored `met` by date of `goal`.
- *
- * @param {CompletionDocument[]} completionDocuments
- */
+/** @param {CompletionDocument[]} completionDocuments */
+function listStoredMonths(goal, completionDocuments) {
+  return Object.entries(completionDocuments.find(({ id }) => id === goal.id)?.months ?? {});
+}
+
+/** Returns the stored `met` by date of `goal`. */
 export function unpackCompletions(goal, completionDocuments) {
-  const { months = {} } = completionDocuments.find(({ id }) => id === goal.id) ?? {};
   return Object.fromEntries(
-    Object.entries(months).flatMap(([month, days]) =>
+    listStoredMonths(goal, completionDocuments).flatMap(([month, days]) =>
       Object.entries(days).map(([day, met]) => [`${month}-${day}`, met]),
     ),
+  );
+}
+
+/** Returns the dates that are stored as met for `goal`, in no order. */
+export function listStoredMetDates(goal, completionDocuments) {
+  return listStoredMonths(goal, completionDocuments).flatMap(([month, days]) =>
+    Object.keys(days)
+      .filter((day) => days[day])
+      .map((day) => `${month}-${day}`),
   );
 }
 

@@ -4,7 +4,7 @@ import {
   evaluateHealthGoal,
   getGoalValue,
   getSampleRange,
-  unpackCompletions,
+  listStoredMetDates,
 } from './goalCompletions.js';
 import { getGoalTarget } from './goals.js';
 import { BACKFILL_DAY_COUNT } from './healthSamples.js';
@@ -42,16 +42,17 @@ export function summarizeGoal(
   goal,
   { completionDocuments, samplesByDate, today, hasAllSamples = true },
 ) {
-  const recentOutcomes = Object.entries(
-    evaluateHealthGoal(goal, { samplesByDate, startDate: getRecentStartDate(today), today }),
-  ).filter(([, met]) => hasAllSamples || met !== null);
-  const metByDate = {
-    ...unpackCompletions(goal, completionDocuments),
-    ...Object.fromEntries(recentOutcomes),
-  };
-  const metDates = Object.keys(metByDate)
-    .filter((date) => metByDate[date] && date <= today)
-    .sort();
+  const recentOutcomes = new Map(
+    Object.entries(
+      evaluateHealthGoal(goal, { samplesByDate, startDate: getRecentStartDate(today), today }),
+    ).filter(([, met]) => hasAllSamples || met !== null),
+  );
+  const metDates = [
+    ...listStoredMetDates(goal, completionDocuments).filter(
+      (date) => date <= today && !recentOutcomes.has(date),
+    ),
+    ...[...recentOutcomes.keys()].filter((date) => recentOutcomes.get(date)),
+  ].sort();
   const currentWeekStart = getWeekStart(today);
   const getWeeklyCount = (weekStart) =>
     getGoalTarget(goal, addDays(weekStart, 6)).weeklyCount ?? goal.weeklyCount;

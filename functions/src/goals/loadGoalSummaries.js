@@ -1,11 +1,21 @@
 import { COLLECTIONS } from '../domain/documents.js';
 import { getSummarySampleRange, summarizeGoal } from '../domain/summarizeGoal.js';
 
+async function loadActiveGoals(reader) {
+  const goals = await reader.listDocuments({
+    collection: COLLECTIONS.goals,
+    where: [['archived', '==', false]],
+  });
+  const documents = await Promise.all(
+    goals.map(({ id }) => reader.getDocument(COLLECTIONS.goalCompletions, id)),
+  );
+  return { goals, completionDocuments: documents.filter(Boolean) };
+}
+
 /** @returns {Promise<import('../domain/summarizeGoal.js').GoalSummary[]>} The active goals. */
 export async function loadGoalSummaries(reader, today) {
-  const [goals, completionDocuments, samplesByDate] = await Promise.all([
-    reader.listDocuments({ collection: COLLECTIONS.goals, where: [['archived', '==', false]] }),
-    reader.listDocuments({ collection: COLLECTIONS.goalCompletions }),
+  const [{ goals, completionDocuments }, samplesByDate] = await Promise.all([
+    loadActiveGoals(reader),
     reader.getDays(COLLECTIONS.healthSamples, getSummarySampleRange(today)),
   ]);
   return goals.map((goal) => summarizeGoal(goal, { completionDocuments, samplesByDate, today }));
