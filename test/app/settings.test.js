@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { sendTextEntry } from '../support/journalActions';
 import { exportArchive, submitDeletion } from '../support/settingsActions';
-import { pressControl, setUpApp } from '../support/setUpApp';
+import { enterText, pressControl, setUpApp } from '../support/setUpApp';
 
 const app = setUpApp();
 
@@ -22,6 +22,19 @@ describe('Settings', () => {
     await pressControl('Sign out');
 
     expect(await screen.findByText(/^1 change or draft hasn't been sent/)).toBeOnTheScreen();
+  });
+
+  it('changes the goals that the coach is given', async () => {
+    const account = await app.openAccount();
+
+    await pressControl('Coach: Supportive friend');
+    await pressControl(/^Your focus/);
+    await enterText('What you want help with', ' Run 10 km ');
+    await pressControl('Save');
+
+    await waitFor(async () => {
+      expect((await account.getDocument('users', account.uid)).goalsText).toBe('Run 10 km');
+    });
   });
 
   it('withdraws training consent without a subscription', async () => {

@@ -29,6 +29,24 @@ async function listSeriousViolations(page) {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
 }
 
+/** Holds the matching requests. Each returned function settles the held ones and all later ones. */
+async function holdRequests(page, urlPattern, bodyPattern = /^/) {
+  const heldRoutes = [];
+  let handleRoute = (route) => heldRoutes.push(route);
+  await page.route(urlPattern, (route) =>
+    bodyPattern.test(route.request().postData()) ? handleRoute(route) : route.fallback(),
+  );
+
+  function setRouteHandler(handler) {
+    handleRoute = handler;
+    return Promise.all(heldRoutes.splice(0).map(handler));
+  }
+  return {
+    failRequests: () => setRouteHandler((route) => route.fulfill({ status: 503, json: {} })),
+    releaseRequests: () => setRouteHandler((route) => route.fallback()),
+  };
+}
+
 function createPreviewDriver({ page, backend, projectName }) {
   const preview = {
     pressControl: (name, role = 'button') => page.getByRole(role, { name, exact: true }).click(),
@@ -60,26 +78,20 @@ function createPreviewDriver({ page, backend, projectName }) {
 
     /**
      * Holds each Firestore read of `collections` from now on, so that a screen without cached
-     * documents stays in its loading state. `failReads` answers held and later reads with HTTP 503,
-     * and `releaseReads` passes them to the emulator.
+     * documents stays in its loading state.
      */
     async holdReads(...collections) {
       const collectionPattern = new RegExp(`[/"](${collections.join('|')})("|/[^/]+")`);
-      const heldRoutes = [];
-      let handleRead = (route) => heldRoutes.push(route);
-      await page.route(FIRESTORE_READ_URL_PATTERN, (route) =>
-        collectionPattern.test(route.request().postData()) ? handleRead(route) : route.fallback(),
+      const { failRequests, releaseRequests } = await holdRequests(
+        page,
+        FIRESTORE_READ_URL_PATTERN,
+        collectionPattern,
       );
-
-      function setReadHandler(handler) {
-        handleRead = handler;
-        return Promise.all(heldRoutes.splice(0).map(handler));
-      }
-      return {
-        failReads: () => setReadHandler((route) => route.fulfill({ status: 503, json: {} })),
-        releaseReads: () => setReadHandler((route) => route.fallback()),
-      };
+      return { failReads: failRequests, releaseReads: releaseRequests };
     },
+
+    /** Holds each request to the API route `name` from now on. */
+    holdRoute: (name) => holdRequests(page, `**/${name}`),
 
     /** Waits for `expectedText`, saves `screenshots/<project>/<name>.png` and runs axe. */
     async captureScreen(name, expectedText) {

@@ -16,10 +16,13 @@ async function sendText(preview, text) {
   await preview.pressControl('Send');
 }
 
-async function enterCaption(preview, text) {
-  // Pressing waits until the sheet has stopped moving.
-  await preview.pressControl('Caption (optional)', 'textbox');
-  await preview.enterText('Caption (optional)', text);
+/** Waits for the sheet to open, because focusing a field that is off screen scrolls the page. */
+async function enterCaption(page, text) {
+  const captionField = page.getByRole('textbox', { name: 'Caption (optional)' });
+  await expect(page.getByRole('dialog').filter({ has: captionField })).toBeInViewport({
+    ratio: 0.99,
+  });
+  await captionField.fill(text);
 }
 
 async function openLongJournal({ preview, backend }) {
@@ -52,7 +55,7 @@ test('thread, photo, edit and delete', async ({ preview, backend, page }) => {
   await preview.pressControl('Add a photo');
   await preview.captureScreen('journal-photo-source', 'Take a photo');
   await preview.pressControl('Take a photo');
-  await enterCaption(preview, 'Up early for once. Worth it.');
+  await enterCaption(page, 'Up early for once. Worth it.');
   await preview.captureScreen('journal-photo-caption');
   await preview.setFakeState('network', { isOnline: false });
   await preview.pressControl('Send photo');
@@ -64,7 +67,7 @@ test('thread, photo, edit and delete', async ({ preview, backend, page }) => {
   await openEntryMenu(page, /^Up early/);
   await preview.captureScreen('journal-menu', /^Edit$/);
   await preview.pressControl('Edit');
-  await enterCaption(preview, 'Up at six for once.');
+  await enterCaption(page, 'Up at six for once.');
   await preview.captureScreen('journal-edit');
   await preview.pressControl('Save');
   await preview.waitForText('Edited');
@@ -93,6 +96,26 @@ test('the thread and a reply without a working connection', async ({ preview, ba
   await preview.captureScreen('journal-reply-error', 'Retry');
 });
 
+test('older entries and a photo that do not load', async ({ preview, backend, page }) => {
+  const account = await backend.createAccount();
+  await storeEntries(
+    account,
+    Array.from({ length: 40 }, (_, index) => `Entry ${index}.`),
+  );
+  const patch = { kind: 'photo', photoUrl: 'photos/stored-39.jpg', aspectRatio: 4 / 3 };
+  await account.writeChanges([{ collection: 'entries', id: 'stored-39', patch }]);
+  await preview.openApp();
+  await preview.signIn(account);
+  await preview.captureScreen('journal-photo-error', "This photo didn't load");
+  await preview.pressControl('Open photo');
+  await preview.captureScreen('journal-photo-viewer-error', 'Retry');
+  await preview.pressControl('Back');
+
+  await (await preview.holdReads('entries')).failReads();
+  await scrollUntilVisible(page, "Some entries didn't load", -400);
+  await preview.captureScreen('journal-page-error');
+});
+
 test('voice notes', async ({ preview, page }) => {
   await preview.openAccount();
   await preview.captureScreen('journal-empty', 'How are you, really?');
@@ -105,7 +128,13 @@ test('voice notes', async ({ preview, page }) => {
   await page.getByRole('button', { name: 'Record a voice note' }).hover();
   await page.mouse.down();
   await preview.captureScreen('journal-recording-held', /^0:0[3-9]$/);
+  const transcription = await preview.holdRoute('transcribeVoice');
   await page.mouse.up();
+  await preview.captureScreen('journal-transcript-loading', 'Writing down what you said');
+  await transcription.failRequests();
+  await preview.captureScreen('journal-transcript-error', 'Retry');
+  await transcription.releaseRequests();
+  await preview.pressControl('Retry');
   await preview.captureScreen('journal-transcript', 'Correct anything');
   await preview.pressControl('Send voice note');
   await preview.waitForText('For information only');
@@ -128,16 +157,15 @@ test('search opens the thread at an entry', async ({ preview, backend, page }) =
   await preview.enterText('Search your journal', 'ferritin');
   await preview.captureScreen('journal-search-empty', 'Nothing found');
 
-  const heldRoute = new Promise((resolve) => page.route('**/searchEntries', resolve, { times: 1 }));
+  const search = await preview.holdRoute('searchEntries');
   await preview.enterText('Search your journal', 'entry 199');
-  await heldRoute;
   await preview.captureScreen('journal-search-loading');
-  await page.route('**/searchEntries', (route) => route.abort(), { times: 1 });
-  await (await heldRoute).abort();
+  await search.failRequests();
   await preview.captureScreen('journal-search-error', "We couldn't search");
   await preview.setFakeState('network', { isOnline: false });
   await preview.pressControl('Retry');
   await preview.captureScreen('journal-search-offline', 'only your latest entries');
+  await search.releaseRequests();
   await preview.setFakeState('network', { isOnline: true });
   await preview.enterText('Search your journal', 'CAFE');
   await preview.captureScreen('journal-search', 'Lumière');

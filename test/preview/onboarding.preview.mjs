@@ -1,6 +1,6 @@
 import { test } from './fixtures.mjs';
 
-test('from Welcome to the first reply', async ({ preview, backend }) => {
+test('from Welcome to the first reply', async ({ preview, backend, page }) => {
   await preview.openApp();
   await preview.captureScreen('welcome');
 
@@ -9,7 +9,10 @@ test('from Welcome to the first reply', async ({ preview, backend }) => {
   await preview.captureScreen('welcome-error', "We couldn't sign you in");
 
   await preview.setFakeState('signIn', { isFailing: false });
+  const userReads = await preview.holdReads('users');
   await preview.signIn(await backend.createAccount({ subscription: null }));
+  await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await preview.captureLoadStates('account', userReads);
   await preview.pressControl('More energy', 'checkbox');
   await preview.pressControl('Better sleep', 'checkbox');
   await preview.captureScreen('onboarding-goals');

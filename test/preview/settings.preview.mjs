@@ -1,6 +1,7 @@
+import { expect } from '@playwright/test';
 import { test } from './fixtures.mjs';
 
-test('Settings, legal texts and sign-out', async ({ preview, page }) => {
+test('Settings, legal texts and the dev menu', async ({ preview, page }) => {
   await preview.openAccount({ historyDayCount: 10 });
   await preview.pressControl('Settings');
   await preview.captureScreen('settings', 'Signed in as');
@@ -17,6 +18,12 @@ test('Settings, legal texts and sign-out', async ({ preview, page }) => {
   await preview.pressControl('Back');
   await preview.pressControl('Terms');
   await preview.captureScreen('settings-terms', 'Not an emergency service');
+  await preview.pressControl('Back');
+  await preview.pressControl(/^Withdraw consent/);
+  await preview.captureScreen('consent-withdrawal', 'Export your data first');
+
+  await preview.pressControl('Dev menu');
+  await expect(page.getByRole('radio', { name: 'Active', exact: true })).toBeChecked();
 });
 
 test('export and deletion while locked', async ({ preview, backend }) => {

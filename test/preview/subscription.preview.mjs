@@ -1,12 +1,10 @@
 import { test } from './fixtures.mjs';
 
-test('the paywall from the first check to the trial', async ({ page, preview }) => {
-  const heldRoute = new Promise((resolve) =>
-    page.route('**/refreshSubscription', resolve, { times: 1 }),
-  );
+test('the paywall from the first check to the trial', async ({ preview }) => {
+  const subscriptionCheck = await preview.holdRoute('refreshSubscription');
   await preview.openAccount({ subscription: 'none' });
   await preview.captureScreen('paywall-checking', 'Checking with the store');
-  await (await heldRoute).fallback();
+  await subscriptionCheck.releaseRequests();
   await preview.captureScreen('paywall-trial', 'Try 7 days free');
 
   await preview.pressControl('Restore');

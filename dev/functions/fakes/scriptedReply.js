@@ -55,7 +55,7 @@ export function describeSleep({ dailyMetrics, today }) {
   const meanMinutes = nights.reduce((sum, night) => sum + night.sleepMinutes, 0) / nights.length;
   const difference = Math.round(lastNight.sleepMinutes - meanMinutes);
   if (Math.abs(difference) < 10) return 'You slept about as long as usual.';
-  return `You slept **${Math.abs(difference)} minutes ${difference < 0 ? 'less' : 'more'}** than usual.`;
+  return `You slept **${Math.abs(difference)}\u00a0minutes ${difference < 0 ? 'less' : 'more'}** than usual.`;
 }
 
 function buildMorningGreeting(context) {

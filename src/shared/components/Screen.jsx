@@ -25,6 +25,7 @@ function StickyFooter({ bottomInset, onHeightChange, children }) {
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+        style={styles.footerViewport}
         contentContainerStyle={styles.footerContent}
       >
         {children}
@@ -104,5 +105,6 @@ const styles = StyleSheet.create({
   },
   footer: { maxHeight: '50%', backgroundColor: colors.screen },
   footerFade: { top: -sizes.fade },
+  footerViewport: { flexGrow: 0 },
   footerContent: { gap: 10, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

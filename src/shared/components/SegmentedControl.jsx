@@ -1,5 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, containerPresets, radius, sizes, spacing } from '@/shared/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  colors,
+  containerPresets,
+  MAX_BAR_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@/shared/theme';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -7,6 +14,8 @@ const SEGMENT_INSET = 3;
 
 /** `options` is an array of `{ value, label }`. `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange }) {
+  const hasLargeText = useWindowDimensions().fontScale > 1;
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -18,12 +27,15 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !hasLargeText && styles.equalWidth]}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[styles.segment, hasLargeText && styles.padded, isSelected && styles.selected]}
+            >
               <Typography
                 preset="control"
                 color={isSelected ? colors.textPrimary : colors.textSecondary}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 isCentered
               >
                 {option.label}
@@ -37,13 +49,15 @@ export function SegmentedControl({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { ...containerPresets.control, flexDirection: 'row' },
-  touchTarget: { flex: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
+  group: { ...containerPresets.control, flexDirection: 'row', flexWrap: 'wrap' },
+  touchTarget: { flexGrow: 1, minHeight: sizes.touchTarget, padding: SEGMENT_INSET },
   segment: {
     ...containerPresets.centered,
     flexGrow: 1,
     paddingVertical: spacing.xs,
     borderRadius: radius.control - SEGMENT_INSET,
   },
+  equalWidth: { flexBasis: 0 },
+  padded: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.selectedControl },
 });

@@ -23,8 +23,11 @@ function PresentedSheet({ hasUnsavedChanges = false, onClose, ...contentProps })
 
   useBackHandler(requestClose);
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current.present();
+    modal.present();
+    // Unmounting alone starts a close that a keyboard event can cancel, leaving a dead sheet.
+    return () => modal.dismiss();
   }, []);
 
   const renderBackdrop = useCallback(

@@ -37,6 +37,6 @@ export function CheckInBanner() {
 
 const styles = StyleSheet.create({
   touchTarget: { flexGrow: 1, paddingVertical: spacing.xs },
-  card: { ...containerPresets.row, flexGrow: 1, gap: 0, padding: 6 },
+  card: { ...containerPresets.row, gap: 0, padding: 6 },
   title: { flexGrow: 1, marginLeft: 6 },
 });
