@@ -115,22 +115,29 @@ export async function loadQueryCache({ storageArea, onStorageError }) {
     await latestSave;
   }
 
+  /** Refetches the queries on `collection`, after a server write that the app did not request. */
+  function invalidateCollection(collection, options) {
+    return queryClient.invalidateQueries({ queryKey: getQueryKey({ collection }) }, options);
+  }
+
+  /**
+   * Returns `commitChanges` for the response to a request that starts now, outside the write queue.
+   * A document that is committed meanwhile is refetched instead, as the response may be older.
+   */
+  function startRequest() {
+    const startCount = commitCount;
+    const isOutdated = (change) => lastCommitByDocument.get(getDocumentKey(change)) > startCount;
+    return (changes) => {
+      changes.filter(isOutdated).forEach(({ collection }) => invalidateCollection(collection));
+      return commitChanges(changes.filter((change) => !isOutdated(change)));
+    };
+  }
+
   return {
     queryClient,
     commitChanges,
-    /**
-     * Returns `commitChanges` for the response to a request that starts now, outside the write
-     * queue. It skips each document that is committed meanwhile, as the response may be older.
-     */
-    startRequest() {
-      const startCount = commitCount;
-      const isOutdated = (change) => lastCommitByDocument.get(getDocumentKey(change)) > startCount;
-      return (changes) => commitChanges(changes.filter((change) => !isOutdated(change)));
-    },
-    /** Refetches the queries on `collection`, after a server write that the app did not request. */
-    invalidateCollection(collection, options) {
-      return queryClient.invalidateQueries({ queryKey: getQueryKey({ collection }) }, options);
-    },
+    invalidateCollection,
+    startRequest,
     closeCache() {
       unsubscribe();
       queryClient.clear();

@@ -17,6 +17,11 @@ let controller;
 let session;
 
 beforeEach(async () => {
+  // After a failed request, Firebase Auth leaves a 30 s timer that would keep Jest running.
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   onlineManager.setEventListener(app.services.network.addConnectionListener);
   account = await app.backend.createAccount();
   app.services.signIn.store.setState({ email: account.email });
@@ -57,7 +62,6 @@ async function loadCoachStyle() {
 
 describe('a Firestore request', () => {
   it('is repeated when it gets no response', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
     interceptRequests(':commit').mockReturnValueOnce(new Promise(() => {}));
 
     const save = saveCoachStyle('executive');
@@ -75,7 +79,7 @@ describe('a Firestore request', () => {
     expect(await loadCoachStyle()).toBe('executive');
   });
 
-  it('does not block later writes when it is invalid', async () => {
+  it('is marked as rejected, not repeated, when it is invalid', async () => {
     interceptRequests(':commit', () => buildErrorResponse(400));
 
     await saveCoachStyle('executive');
