@@ -66,12 +66,15 @@ describe('the device', () => {
     await openEmptyJournal();
     await sendTextEntry('Cached entry');
     await screen.findByText(/not medical advice/);
-    globalThis.fetch = (_url, { signal }) =>
-      new Promise((_resolve, reject) => signal?.addEventListener('abort', reject));
+    const rejectCallbacks = [];
+    globalThis.fetch = () => new Promise((_resolve, reject) => rejectCallbacks.push(reject));
 
     await app.restartApp();
 
     expect(await screen.findByText('Cached entry')).toBeOnTheScreen();
+    // The timeout of a pending request would keep Jest running.
+    await screen.unmountAsync();
+    rejectCallbacks.forEach((reject) => reject(new TypeError('Network request failed')));
   });
 
   it('is cleared by signing out', async () => {
