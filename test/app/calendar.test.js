@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { getDeviceDate } from '@/shared/utils/device';
 import { addDays, getMonth } from '@morrow/functions/domain/dates';
+import { setUpDeviceClock } from '../support/alarmActions';
 import { saveItem } from '../support/calendarFixtures';
 import { enterText, pressControl, setUpApp } from '../support/setUpApp';
 
@@ -146,4 +147,19 @@ it("cancels a stopped item's reminder", async () => {
   await pressControl(/^Stop/);
 
   await waitFor(() => expect(listReminders()).toEqual([]));
+});
+
+describe('before a reminder is due', () => {
+  setUpDeviceClock();
+
+  it('moves the next reminder of a checked item to tomorrow', async () => {
+    await openCalendar((account) => saveItem(account, { endDate: addDays(getDeviceDate(), 1) }));
+    await waitFor(() => expect(listReminders()).toHaveLength(2));
+
+    await pressControl('Magnesium done', 'checkbox');
+
+    await waitFor(() =>
+      expect(listReminders()).toMatchObject([{ trigger: { date: addDays(getDeviceDate(), 1) } }]),
+    );
+  });
 });

@@ -169,4 +169,8 @@ test('experiment progress and results', async ({ page, backend, preview }) => {
   await preview.captureScreen('experiment-unclear', 'No clear difference in your');
   await runJob('pattern', buildEndedHistory(1));
   await preview.captureScreen('experiment-result', 'tends to be higher with');
+
+  await runJob('pattern', [buildSupplementChange('magnesium', { endDate: getToday() })]);
+  await preview.pressControl('Test it again');
+  await preview.captureScreen('experiment-setup-untestable', "This can't be tested right now");
 });

@@ -1,9 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, containerPresets, spacing } from '@/shared/theme';
+import { colors, containerPresets, MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
 import { Typography } from './Typography';
-
-/** At a larger scale, one word of a label is wider than a third of a 320-point screen. */
-const MAX_FONT_SCALE = 1.4;
 
 /** A card of large numbers side by side. `figures` is an array of `{ label, value, unit, color }`. */
 export function FigureRow({ figures }) {
@@ -16,12 +13,12 @@ export function FigureRow({ figures }) {
             {unit && (
               <Typography
                 preset="secondary"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.unit}
               >{` ${unit}`}</Typography>
             )}
           </Typography>
-          <Typography preset="label" maxFontSizeMultiplier={MAX_FONT_SCALE} isCentered>
+          <Typography preset="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} isCentered>
             {label}
           </Typography>
         </View>

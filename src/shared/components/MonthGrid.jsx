@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { containerPresets, sizes, spacing } from '@/shared/theme';
+import { containerPresets, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { formatDate, formatWeekday } from '@/shared/utils/dateFormats';
 import { listMonthWeeks } from '@/shared/utils/monthDates';
 import { addMonths, getMonth, WEEKDAYS } from '@morrow/functions/domain/dates';
@@ -42,6 +42,7 @@ export function MonthGrid({ month, hasFixedHeight = false, renderDate, onChangeM
             role="heading"
             aria-live="polite"
             preset="subheading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             isCentered
             style={containerPresets.fill}
           >
@@ -56,7 +57,13 @@ export function MonthGrid({ month, hasFixedHeight = false, renderDate, onChangeM
         </View>
         <View aria-hidden style={styles.row}>
           {WEEKDAYS.map((weekday) => (
-            <Typography key={weekday} preset="label" isCentered style={styles.weekday}>
+            <Typography
+              key={weekday}
+              preset="label"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              isCentered
+              style={styles.weekday}
+            >
               {formatWeekday(weekday)[0]}
             </Typography>
           ))}

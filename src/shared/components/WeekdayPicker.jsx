@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, containerPresets, radius, sizes } from '@/shared/theme';
+import { colors, containerPresets, MAX_BAR_FONT_SCALE, radius, sizes } from '@/shared/theme';
 import { formatWeekday } from '@/shared/utils/dateFormats';
 import { WEEKDAYS } from '@morrow/functions/domain/dates';
 import { Touchable } from './Touchable';
@@ -32,7 +32,7 @@ export function WeekdayPicker({ value, color, onChange }) {
             >
               <Typography
                 preset="subheading"
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 color={isSelected ? colors.textOnAccent : colors.textSecondary}
               >
                 {name[0]}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AlertText, Button, Screen, Sunrise, Typography } from '@/shared/components';
 import { useBackHandler } from '@/shared/hooks/useBackHandler';
-import { colors, sizes, spacing } from '@/shared/theme';
+import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { formatDate, formatInstantTime } from '@/shared/utils/dateFormats';
 import { getDeviceDate } from '@/shared/utils/device';
 import { RingingEffects } from '../components/RingingEffects';
@@ -55,11 +55,28 @@ export function AlarmRingingScreen() {
         <Typography preset="label" color={colors.textPrimary} isCentered>
           {formatDate(getDeviceDate(now), 'weekdayDayMonth')}
         </Typography>
-        <Typography role="heading" preset="clock" numberOfLines={1} adjustsFontSizeToFit>
+        <Typography
+          role="heading"
+          preset="clock"
+          allowFontScaling={false}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {clockTime}
-          {period && <Typography preset="heading"> {period}</Typography>}
+          {period && (
+            <Typography preset="heading" allowFontScaling={false}>
+              {' '}
+              {period}
+            </Typography>
+          )}
         </Typography>
-        <AlertText message={statusText} preset="lead" color={colors.textPrimary} isCentered />
+        <AlertText
+          message={statusText}
+          preset="lead"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          color={colors.textPrimary}
+          isCentered
+        />
       </View>
       {isRinging && <RingingEffects />}
     </Screen>

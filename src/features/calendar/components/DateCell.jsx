@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Touchable, Typography } from '@/shared/components';
-import { colors, containerPresets, radius, sizes } from '@/shared/theme';
+import { colors, containerPresets, MAX_BAR_FONT_SCALE, radius, sizes } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { ITEM_STYLES } from '../utils/itemStyles';
 
@@ -27,7 +27,7 @@ export function DateCell({ date, doneItems = [], isSelected, isToday, isMuted, o
       <View style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}>
         <Typography
           preset="control"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           color={isSelected ? colors.textOnAccent : textColor}
         >
           {Number(date.slice(8))}

@@ -35,7 +35,7 @@ export function TimeRow({ value, onChange }) {
       {isExpanded && value && (
         <View style={styles.picker}>
           <TimeWheel label={t('calendar.form.time')} value={value} onChange={onChange} />
-          <View style={containerPresets.row}>
+          <View style={styles.actions}>
             <Button
               isCompact
               variant="secondary"
@@ -59,4 +59,5 @@ export function TimeRow({ value, onChange }) {
 
 const styles = StyleSheet.create({
   picker: { gap: spacing.md, paddingBottom: spacing.lg },
+  actions: { flexDirection: 'row', gap: spacing.md },
 });

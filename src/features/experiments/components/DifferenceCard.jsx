@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card, Typography } from '@/shared/components';
 import { DotPlot } from '@/shared/components/charts/DotPlot';
 import { colors, containerPresets } from '@/shared/theme';
@@ -20,10 +20,8 @@ export function DifferenceCard({ metric, result }) {
   return (
     <Card>
       <View accessible>
-        <View style={containerPresets.row}>
-          <Typography preset="label" style={containerPresets.fill}>
-            {t('experiments.result.difference')}
-          </Typography>
+        <View style={styles.header}>
+          <Typography preset="label">{t('experiments.result.difference')}</Typography>
           {!isUnclear && <LagBadge lagDays={result.lagDays} />}
         </View>
         <Typography preset="figure" color={color}>
@@ -38,3 +36,7 @@ export function DifferenceCard({ metric, result }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { ...containerPresets.wrappingRow, justifyContent: 'space-between' },
+});

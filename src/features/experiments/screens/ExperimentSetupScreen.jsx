@@ -50,6 +50,8 @@ export function ExperimentSetupScreen({ navigation, route: { params } }) {
             icon={FlaskConical}
             title={t('experiments.setup.untestable')}
             message={t('experiments.errors.item_not_testable')}
+            actionLabel={t('calendar.allItems')}
+            onAction={() => navigation.navigate('ItemList')}
           />
         )}
       </QueryBoundary>

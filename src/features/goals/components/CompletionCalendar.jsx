@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthGrid, Touchable, Typography } from '@/shared/components';
 import { useToday } from '@/shared/hooks/useClock';
-import { colors, containerPresets, radius, sizes } from '@/shared/theme';
+import { colors, containerPresets, MAX_BAR_FONT_SCALE, radius, sizes } from '@/shared/theme';
 import { formatDate } from '@/shared/utils/dateFormats';
 import { getMonth } from '@morrow/functions/domain/dates';
 import { getCompletionSource } from '@morrow/functions/domain/goalCompletions';
@@ -16,7 +16,7 @@ function DateDisc({ date, today, fillColor }) {
     <View style={[styles.disc, date === today && styles.today, { backgroundColor: fillColor }]}>
       <Typography
         preset="control"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         color={fillColor ? colors.textOnAccent : textColor}
       >
         {Number(date.slice(-2))}

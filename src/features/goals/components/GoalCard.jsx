@@ -52,16 +52,16 @@ export function GoalCard({ goal, onPress }) {
           />
         </View>
       </View>
-      {goal.needsHealthData ? (
-        <ConnectGoalButton goalType={goal.type} />
-      ) : (
-        <View style={containerPresets.row}>
-          <View style={containerPresets.fill}>
+      <View style={containerPresets.row}>
+        <View style={containerPresets.fill}>
+          {goal.needsHealthData ? (
+            <ConnectGoalButton goalType={goal.type} />
+          ) : (
             <GoalProgressBar goal={goal} />
-          </View>
-          {isNarrow && streakBadge}
+          )}
         </View>
-      )}
+        {isNarrow && streakBadge}
+      </View>
     </Card>
   );
 }
