@@ -1,5 +1,6 @@
-import { DocumentSnapshot } from 'firebase-admin/firestore';
 import { addDays } from '@morrow/functions/domain/dates';
+import { buildCompletionChange } from '@morrow/functions/domain/goalCompletions';
+import { countDocumentReads } from '../support/countDocumentReads.mjs';
 import { buildEntryBody, postEntryWithReply } from '../support/entryFixtures';
 import { buildBackgroundFacts, buildFact, writeFacts } from '../support/factFixtures.mjs';
 import { JPEG_BYTES } from '../support/journalFixtures.mjs';
@@ -84,6 +85,61 @@ it('sends no reply and no earlier entry for analysis', async () => {
   expect(request).not.toMatch(/Earlier entry|Mock reply/);
 });
 
+describe('a reply after one that cached a fact', () => {
+  const fact = buildFact({ text: 'Takes iron' });
+  let account;
+
+  async function listNextReplyFacts() {
+    await postEntryWithReply(account);
+    return getUserData().rememberedFacts.map(({ text }) => text);
+  }
+
+  beforeEach(async () => {
+    account = await backend.createAccount();
+    await writeFacts(account, [fact]);
+    await postEntryWithReply(account);
+  });
+
+  it('has the fact if it is unchanged', async () => {
+    expect(await listNextReplyFacts()).toEqual(['Takes iron']);
+  });
+
+  it('omits the fact if it is forgotten', async () => {
+    await account.callRoute('forgetFact', { factId: fact.id });
+
+    expect(await listNextReplyFacts()).toEqual([]);
+  });
+
+  it('omits the fact if its document is deleted without a route', async () => {
+    await account.writeChanges([{ collection: 'memoryFacts', id: fact.documentId, patch: null }]);
+
+    expect(await listNextReplyFacts()).toEqual([]);
+  });
+
+  it('has a fact from a new document', async () => {
+    await writeFacts(account, [buildFact({ text: 'Swims', date: '2020-01-01' })]);
+
+    expect(await listNextReplyFacts()).toContain('Swims');
+  });
+});
+
+it('reads no document of an archived goal for a reply', async () => {
+  const [account, emptyAccount] = await Promise.all([
+    backend.createAccount(),
+    backend.createAccount(),
+  ]);
+  await account.writeChanges(
+    ['first', 'second'].flatMap((id) => [
+      { collection: 'goals', id, patch: { archived: true } },
+      buildCompletionChange(id, { [today]: true }),
+    ]),
+  );
+
+  const readCount = await countDocumentReads(() => postEntryWithReply(account));
+
+  expect(readCount).toBe(await countDocumentReads(() => postEntryWithReply(emptyAccount)));
+});
+
 describe('an account with 3,000 facts', () => {
   const oldFact = buildFact({
     text: 'Has an underactive thyroid',
@@ -118,11 +174,10 @@ describe('an account with 3,000 facts', () => {
 
   it('reads at most 150 documents for a reply', async () => {
     const account = await createAccountWithFacts({ historyDayCount: 90 });
-    const readData = jest.spyOn(DocumentSnapshot.prototype, 'data');
 
-    await postEntryWithReply(account);
+    const readCount = await countDocumentReads(() => postEntryWithReply(account));
 
-    expect(readData.mock.calls.length).toBeGreaterThan(60);
-    expect(readData.mock.calls.length).toBeLessThanOrEqual(150);
+    expect(readCount).toBeGreaterThan(60);
+    expect(readCount).toBeLessThanOrEqual(150);
   });
 });

@@ -3,8 +3,8 @@ import { getReplyId } from '../domain/entries.js';
 
 /** Resolves to an `entry` and its `reply`. Each is null if it does not exist. */
 export async function loadExchange(reader, entryId) {
-  const [entry, reply] = await Promise.all(
-    [entryId, getReplyId(entryId)].map((id) => reader.getDocument(COLLECTIONS.entries, id)),
-  );
+  const ids = [entryId, getReplyId(entryId)];
+  const entries = await reader.getDocuments(COLLECTIONS.entries, ids);
+  const [entry, reply] = ids.map((id) => entries.find((document) => document.id === id) ?? null);
   return { entry, reply };
 }

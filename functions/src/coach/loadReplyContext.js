@@ -3,10 +3,11 @@ import { addDays } from '../domain/dates.js';
 import { COLLECTIONS } from '../domain/documents.js';
 import { getStoragePath } from '../domain/media.js';
 import { joinDailyMetrics } from '../domain/metrics.js';
+import { getSummarySampleRange, summarizeGoal } from '../domain/summarizeGoal.js';
 import { getLocalDate, getLocalTime } from '../domain/timeZones.js';
-import { loadGoalSummaries } from '../goals/loadGoalSummaries.js';
+import { loadActiveGoals } from '../goals/loadGoalSummaries.js';
 import { loadSignificantPatterns } from '../insights/loadSignificantPatterns.js';
-import { loadFacts } from '../memory/factStore.js';
+import { loadCachedFacts } from '../memory/factCache.js';
 import { selectFacts } from '../memory/selectFacts.js';
 import { createUserReader } from '../store/userReader.js';
 
@@ -37,8 +38,9 @@ export function getMetricRange(today) {
   return { startDate: addDays(today, 1 - METRIC_DAY_COUNT), endDate: today };
 }
 
-async function loadRelevantFacts(reader, entry) {
-  return selectFacts({ facts: await loadFacts(reader), text: entry.text, today: entry.localDate });
+async function loadRelevantFacts(firestore, { uid, entry, now }) {
+  const facts = await loadCachedFacts(firestore, { uid, now });
+  return selectFacts({ facts, text: entry.text, today: entry.localDate });
 }
 
 async function loadPreviousEntries(reader, entry) {
@@ -52,12 +54,19 @@ async function loadPreviousEntries(reader, entry) {
   return entries.reverse();
 }
 
-async function loadDailyMetrics(reader, dateRange) {
-  const [logsByDate, samplesByDate] = await Promise.all([
+/** Loads both with one read of the health samples, as the goals' range contains `dateRange`. */
+async function loadGoalsAndMetrics(reader, { today, dateRange }) {
+  const [{ goals, completionDocuments }, logsByDate, samplesByDate] = await Promise.all([
+    loadActiveGoals(reader),
     reader.getDays(COLLECTIONS.dailyLogs, dateRange),
-    reader.getDays(COLLECTIONS.healthSamples, dateRange),
+    reader.getDays(COLLECTIONS.healthSamples, getSummarySampleRange(today)),
   ]);
-  return joinDailyMetrics({ logsByDate, samplesByDate });
+  return {
+    goals: goals.map((goal) => summarizeGoal(goal, { completionDocuments, samplesByDate, today })),
+    dailyMetrics: joinDailyMetrics({ logsByDate, samplesByDate }).filter(
+      ({ date }) => date >= dateRange.startDate,
+    ),
+  };
 }
 
 async function loadSupplements(reader, today) {
@@ -77,14 +86,13 @@ export async function loadReplyContext({ firestore, fileStore }, { user, entry, 
   const today = getLocalDate(now, user.timezone);
   const dateRange = getMetricRange(today);
 
-  const [facts, previousEntries, dailyMetrics, goals, supplements, patterns, photo] =
+  const [facts, previousEntries, { goals, dailyMetrics }, supplements, patterns, photo] =
     await Promise.all([
-      loadRelevantFacts(reader, entry),
+      loadRelevantFacts(firestore, { uid: user.id, entry, now }),
       loadPreviousEntries(reader, entry),
-      loadDailyMetrics(reader, dateRange),
-      loadGoalSummaries(reader, today),
+      loadGoalsAndMetrics(reader, { today, dateRange }),
       loadSupplements(reader, today),
-      loadSignificantPatterns(reader),
+      loadSignificantPatterns(reader, ['statement', 'confidence']),
       entry.photoUrl && fileStore.readFile(getStoragePath(user.id, entry.photoUrl)),
     ]);
 

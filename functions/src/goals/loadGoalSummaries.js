@@ -1,15 +1,14 @@
 import { COLLECTIONS } from '../domain/documents.js';
 import { getSummarySampleRange, summarizeGoal } from '../domain/summarizeGoal.js';
 
-async function loadActiveGoals(reader) {
+export async function loadActiveGoals(reader) {
   const goals = await reader.listDocuments({
     collection: COLLECTIONS.goals,
     where: [['archived', '==', false]],
   });
-  const documents = await Promise.all(
-    goals.map(({ id }) => reader.getDocument(COLLECTIONS.goalCompletions, id)),
-  );
-  return { goals, completionDocuments: documents.filter(Boolean) };
+  const goalIds = goals.map(({ id }) => id);
+  const completionDocuments = await reader.getDocuments(COLLECTIONS.goalCompletions, goalIds);
+  return { goals, completionDocuments };
 }
 
 /** @returns {Promise<import('../domain/summarizeGoal.js').GoalSummary[]>} The active goals. */

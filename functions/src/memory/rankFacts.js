@@ -9,8 +9,8 @@ const WEIGHTS = { match: 1, namedDate: 0.4, sameDay: 0.4, related: 0.3, recency:
 const RECENCY_HALF_LIFE_DAYS = 90;
 const BEST_MATCH_COUNT = 3;
 
-function sortIndexes(scores) {
-  return [...scores.keys()].sort((first, second) => scores[second] - scores[first]);
+function sortByScore(indexes, scores) {
+  return indexes.toSorted((first, second) => scores[second] - scores[first]);
 }
 
 function isSeenInRange({ firstSeen, lastSeen }, { startDate, endDate }) {
@@ -44,8 +44,9 @@ export function rankFacts({ facts, text, today }) {
       WEIGHTS.namedDate * namedRanges.some((range) => isSeenInRange(fact, range)),
   );
 
-  const bestMatchTexts = sortIndexes(directScores)
-    .filter((index) => matchScores[index] > 0)
+  const indexes = [...facts.keys()];
+  const matchingIndexes = indexes.filter((index) => matchScores[index] > 0);
+  const bestMatchTexts = sortByScore(matchingIndexes, directScores)
     .slice(0, BEST_MATCH_COUNT)
     .map((index) => texts[index]);
   const relatedScores = scoreTexts(texts, bestMatchTexts.join(' '));
@@ -55,5 +56,5 @@ export function rankFacts({ facts, text, today }) {
     (fact, index) =>
       directScores[index] + WEIGHTS.related * relatedScores[index] + scoreByDate.get(fact.lastSeen),
   );
-  return sortIndexes(scores).map((index) => facts[index]);
+  return sortByScore(indexes, scores).map((index) => facts[index]);
 }

@@ -16,6 +16,15 @@ export function createUserReader(firestore, uid, transaction) {
     return snapshot.exists ? convertSnapshot(snapshot) : null;
   }
 
+  /** Resolves to those of the documents `ids` that exist, with one request. */
+  async function getDocuments(collection, ids) {
+    if (ids.length === 0) return [];
+
+    const references = ids.map((id) => getCollection(collection).doc(id));
+    const snapshots = await (transaction ?? firestore).getAll(...references);
+    return snapshots.filter(({ exists }) => exists).map(convertSnapshot);
+  }
+
   /** @param {import('../domain/documents.js').DocumentQuery} documentQuery */
   async function listDocuments({ collection, where = [], orderBy, limit, fields }) {
     let query = getCollection(collection);
@@ -28,11 +37,9 @@ export function createUserReader(firestore, uid, transaction) {
 
   /** Resolves to a map by date from a collection with one document per month. */
   async function getDays(collection, { startDate, endDate }) {
-    const documents = await Promise.all(
-      listMonths(startDate, endDate).map((month) => getDocument(collection, month)),
-    );
-    return unpackDays(documents.filter(Boolean), { startDate, endDate });
+    const documents = await getDocuments(collection, listMonths(startDate, endDate));
+    return unpackDays(documents, { startDate, endDate });
   }
 
-  return { getDocument, listDocuments, getDays };
+  return { getDocument, getDocuments, listDocuments, getDays };
 }
