@@ -1,14 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { AlarmEffects } from '@/features/alarm/components/AlarmEffects';
-import { useAuth } from '@/features/auth/hooks/useAuth';
 import { useHealthSync } from '@/features/health/hooks/useHealthSync';
 import { useCoachReplies } from '@/features/journal/hooks/useCoachReplies';
 import { NotificationEffects } from '@/features/notifications/components/NotificationEffects';
+import { SignOutButton } from '@/features/settings/components/SignOutButton';
 import { useSubscriptionSync } from '@/features/subscription/hooks/useSubscriptionSync';
 import { RejectedWritesBanner } from '@/features/sync/components/RejectedWritesBanner';
 import { useResumeSync } from '@/features/sync/hooks/useResumeSync';
 import { useTimeZoneSync } from '@/features/sync/hooks/useTimeZoneSync';
-import { Button, QueryBoundary, Screen } from '@/shared/components';
+import { QueryBoundary, Screen } from '@/shared/components';
 import { useIsEntitled, useUser, useUserQuery } from '@/shared/hooks/useUser';
 import { ScreenStack } from './ScreenStack';
 import { useTabPrefetch } from './useTabPrefetch';
@@ -47,19 +46,11 @@ function UserApp() {
 }
 
 export function SignedInApp() {
-  const { t } = useTranslation();
-  const { signOut } = useAuth();
   const userQuery = useUserQuery();
 
   if (userQuery.status === 'ready') return <UserApp />;
   return (
-    <Screen
-      footer={
-        userQuery.status !== 'loading' && (
-          <Button variant="plain" label={t('settings.signOut')} onPress={signOut} />
-        )
-      }
-    >
+    <Screen footer={userQuery.status !== 'loading' && <SignOutButton />}>
       <QueryBoundary query={userQuery} />
     </Screen>
   );

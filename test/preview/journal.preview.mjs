@@ -100,10 +100,10 @@ test('older entries and a photo that do not load', async ({ preview, backend, pa
   const account = await backend.createAccount();
   await storeEntries(
     account,
-    Array.from({ length: 40 }, (_, index) => `Entry ${index}.`),
+    Array.from({ length: 100 }, (_, index) => `Entry ${index}.`),
   );
-  const patch = { kind: 'photo', photoUrl: 'photos/stored-39.jpg', aspectRatio: 4 / 3 };
-  await account.writeChanges([{ collection: 'entries', id: 'stored-39', patch }]);
+  const patch = { kind: 'photo', photoUrl: 'photos/stored-99.jpg', aspectRatio: 4 / 3 };
+  await account.writeChanges([{ collection: 'entries', id: 'stored-99', patch }]);
   await preview.openApp();
   await preview.signIn(account);
   await preview.captureScreen('journal-photo-error', "This photo didn't load");

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FigureRow, ListGroup, ListRow, Skeleton, Typography } from '@/shared/components';
 import { useDailyMetrics } from '@/shared/hooks/useDailyMetrics';
-import { colors } from '@/shared/theme';
+import { colors, MAX_BAR_FONT_SCALE } from '@/shared/theme';
 import { METRIC_STYLES } from '@/shared/utils/metricStyles';
 
 function SleepDuration({ minutes }) {
@@ -9,7 +9,10 @@ function SleepDuration({ minutes }) {
   return (
     <>
       {Math.floor(minutes / 60)}
-      <Typography preset="secondary">{` ${t('checkin.morning.hourUnit')} `}</Typography>
+      <Typography
+        preset="secondary"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >{` ${t('checkin.morning.hourUnit')} `}</Typography>
       {String(minutes % 60).padStart(2, '0')}
     </>
   );
