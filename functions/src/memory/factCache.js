@@ -2,7 +2,7 @@ import { COLLECTIONS, getCollectionPath } from '../domain/documents.js';
 import { unpackFacts } from '../domain/facts.js';
 
 export const FACT_CACHE_TTL_MS = 30 * 60 * 1000;
-/** 3,000 facts take about 2 MB. */
+/** 3,000 facts take about 1.5 MB. */
 const MAX_USER_COUNT = 40;
 
 /** `{ loadedAt, documents }` by uid, the least recently loaded first. */
