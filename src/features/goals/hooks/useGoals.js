@@ -21,8 +21,11 @@ export function useGoalQueries() {
   };
 }
 
-/** Returns every goal as a GoalSummary with `needsHealthData`, the oldest first. */
-export function useGoals() {
+/**
+ * Returns the active goals, the oldest first, or only the goal `goalId`. Each is a GoalSummary with
+ * `needsHealthData`.
+ */
+export function useGoals(goalId) {
   const { today, goalQuery, completionQuery, sampleQuery } = useGoalQueries();
   const outcomes = useSyncResult()?.outcomes;
   const completionDocuments = completionQuery.documents;
@@ -32,10 +35,20 @@ export function useGoals() {
 
   const goals = useMemo(() => {
     const context = { completionDocuments, samplesByDate, hasAllSamples, outcomes, today };
-    return goalQuery.documents.map((goal) => ({
-      ...summarizeGoal(goal, context),
-      needsHealthData: isHealthDataMissing(goal.type, context),
-    }));
-  }, [goalQuery.documents, completionDocuments, samplesByDate, hasAllSamples, outcomes, today]);
+    return goalQuery.documents
+      .filter((goal) => (goalId ? goal.id === goalId : !goal.archived))
+      .map((goal) => ({
+        ...summarizeGoal(goal, context),
+        needsHealthData: isHealthDataMissing(goal.type, context),
+      }));
+  }, [
+    goalQuery.documents,
+    goalId,
+    completionDocuments,
+    samplesByDate,
+    hasAllSamples,
+    outcomes,
+    today,
+  ]);
   return { goals, ...combineLoadStates(goalQuery, completionQuery) };
 }

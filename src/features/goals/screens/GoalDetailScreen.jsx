@@ -22,8 +22,8 @@ import { isUnreachedWeightGoal } from '../utils/goalFigures';
 export function GoalDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { goalId } = route.params;
-  const { goals, ...loadState } = useGoals();
-  const goal = goals.find(({ id }) => id === goalId);
+  const { goals, ...loadState } = useGoals(goalId);
+  const [goal] = goals;
   const { setArchived, deleteGoal } = useGoalActions(goal);
 
   async function confirmDeletion() {

@@ -1,27 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Target from 'lucide-react-native/icons/target';
 import { useTranslation } from 'react-i18next';
-import {
-  IconButton,
-  ListGroup,
-  ListRow,
-  MessageView,
-  QueryBoundary,
-  Screen,
-  Section,
-  TitleBar,
-} from '@/shared/components';
+import { IconButton, MessageView, QueryBoundary, Screen, TitleBar } from '@/shared/components';
 import { colors } from '@/shared/theme';
 import { ActiveGoalList } from '../components/ActiveGoalList';
+import { ArchivedGoalList } from '../components/ArchivedGoalList';
 import { useGoals } from '../hooks/useGoals';
-import { GOAL_STYLES } from '../utils/goalStyles';
-import { describeFrequency } from '../utils/goalTexts';
 
 export function GoalsScreen({ navigation }) {
   const { t } = useTranslation();
   const { goals, ...loadState } = useGoals();
-  const activeGoals = goals.filter((goal) => !goal.archived);
-  const archivedGoals = goals.filter((goal) => goal.archived);
   const addGoal = () => navigation.navigate('GoalForm');
   const openGoal = (goal) => navigation.navigate('GoalDetail', { goalId: goal.id });
 
@@ -34,8 +22,8 @@ export function GoalsScreen({ navigation }) {
   return (
     <Screen hasTabBar header={header}>
       <QueryBoundary query={loadState}>
-        {activeGoals.length > 0 ? (
-          <ActiveGoalList goals={activeGoals} onOpenGoal={openGoal} />
+        {goals.length > 0 ? (
+          <ActiveGoalList goals={goals} onOpenGoal={openGoal} />
         ) : (
           <MessageView
             icon={Target}
@@ -46,21 +34,7 @@ export function GoalsScreen({ navigation }) {
             onAction={addGoal}
           />
         )}
-        {archivedGoals.length > 0 && (
-          <Section title={t('goals.archived')}>
-            <ListGroup>
-              {archivedGoals.map((goal) => (
-                <ListRow
-                  key={goal.id}
-                  icon={GOAL_STYLES[goal.type].icon}
-                  title={goal.title}
-                  subtitle={describeFrequency(goal)}
-                  onPress={() => openGoal(goal)}
-                />
-              ))}
-            </ListGroup>
-          </Section>
-        )}
+        <ArchivedGoalList onOpenGoal={openGoal} />
       </QueryBoundary>
     </Screen>
   );
