@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULE_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -42,6 +44,8 @@ function createAppProject(platform, testMatch) {
 }
 
 module.exports = {
+  // The tests mostly wait for the emulators, which more workers would overload.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     {

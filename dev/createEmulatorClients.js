@@ -4,10 +4,10 @@ import { createFirebaseClients } from '@/services/firebase';
 import { EMULATOR_PORTS, getFunctionUrl, PROJECT_ID } from './functions/emulators.js';
 
 /** Returns the production Firebase clients, connected to the emulators on `host`. */
-export function createEmulatorClients({ host, persistence, appName }) {
+export function createEmulatorClients({ host, projectId = PROJECT_ID, persistence, appName }) {
   const clients = createFirebaseClients({
     apiKey: 'emulator',
-    projectId: PROJECT_ID,
+    projectId,
     apiUrl: getFunctionUrl('api', host),
     persistence,
     appName,

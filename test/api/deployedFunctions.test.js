@@ -1,13 +1,12 @@
+import '../../dev/functions/setEmulatorEnvironment';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api, jobs } from '@morrow/functions';
+import { createFirebaseDependencies } from '@morrow/functions/createFunctions';
 import { getFunctionUrl } from '../../dev/functions/emulators';
 import { postEntryWithReply } from '../support/entryFixtures';
-import { setUpBackend } from '../support/setUpBackend';
 import { createTestAccount } from '../support/testAccount.mjs';
 
 const POLL_INTERVAL_MS = 200;
-
-const backend = setUpBackend();
 
 it('deploys every function in europe-west1', () => {
   const regions = [api, ...Object.values(jobs)].map(({ __endpoint }) => String(__endpoint.region));
@@ -17,7 +16,7 @@ it('deploys every function in europe-west1', () => {
 
 it('remembers a fact through the Functions and Cloud Tasks emulators', async () => {
   const account = await createTestAccount({
-    dependencies: backend.dependencies,
+    dependencies: createFirebaseDependencies(),
     apiUrl: getFunctionUrl('api'),
   });
   await postEntryWithReply(account, { text: 'I am allergic to shellfish.' });

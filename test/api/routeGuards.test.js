@@ -1,4 +1,5 @@
 import { routes } from '@morrow/functions/registry';
+import { isolatedFirestore } from '../support/isolatedFirestore.mjs';
 import { listStoredData } from '../support/listStoredData';
 import { startBackend } from '../support/startBackend.mjs';
 
@@ -21,7 +22,7 @@ function listRouteNames(access) {
 }
 
 beforeAll(async () => {
-  backend = await startBackend();
+  backend = await startBackend({ firestore: isolatedFirestore });
   accounts = {
     active: await backend.createAccount(),
     expired: await backend.createAccount({ subscription: 'expired' }),

@@ -9,6 +9,7 @@ export default class AppEnvironment extends ReactNativeEnvironment {
     await super.setup();
     this.global.hostRuntime = {
       networkGlobals: { fetch, Headers, Request, Response, AbortController, AbortSignal },
+      ...(await import('./isolatedFirestore.mjs')),
       ...(await import('./startBackend.mjs')),
       ...(await import('./startModelServer.mjs')),
     };

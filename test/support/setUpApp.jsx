@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore/lite';
 import uuid from 'react-native-uuid';
@@ -16,7 +16,10 @@ async function fetchFromHost(...request) {
 
 /** Waits until the control with this accessible `name` is enabled, then presses it. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  // Pressing in the same tick as the query leaves no render in between that could replace it.
+  await waitFor(() => {
+    fireEvent.press(screen.getByRole(role, { name, disabled: false }));
+  });
 }
 
 export async function enterText(label, text) {
@@ -65,9 +68,11 @@ export function setUpApp() {
     setLogLevel('silent');
     await AsyncStorage.clear();
 
-    app.backend = await globalThis.hostRuntime.startBackend();
+    const { startBackend, isolatedFirestore } = globalThis.hostRuntime;
+    app.backend = await startBackend({ firestore: isolatedFirestore });
     const firebase = createEmulatorClients({
       host: LOOPBACK_HOST,
+      projectId: isolatedFirestore.projectId,
       persistence: inMemoryPersistence,
       appName: uuid.v4(),
     });
