@@ -4,12 +4,14 @@ import { enterText, pressControl, setUpApp } from '../support/setUpApp';
 const app = setUpApp();
 
 describe('Welcome', () => {
-  it('offers a retry when the server is unreachable', async () => {
-    app.services.network.store.setState({ isOnline: false });
+  afterEach(() => app.backend.dependencies.auth.verifyIdToken.mockRestore());
+
+  it('offers a retry when the server fails', async () => {
+    const { auth } = app.backend.dependencies;
+    jest.spyOn(auth, 'verifyIdToken').mockRejectedValueOnce(new Error('Unavailable'));
     await app.openAccount({ subscription: null });
     await screen.findByText(/We couldn't sign you in/);
 
-    app.setFakeState('network', { isOnline: true });
     await pressControl('Retry');
 
     expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
