@@ -1,4 +1,5 @@
 import './setEmulatorEnvironment.js';
+import { initializeApp } from 'firebase-admin/app';
 import { onRequest } from 'firebase-functions/https';
 import {
   createLanguageModel,
@@ -7,9 +8,13 @@ import {
 import { REGION } from '@morrow/functions/config';
 import { createFirebaseDependencies, createFunctions } from '@morrow/functions/createFunctions';
 import { DEV_COMMANDS } from './devCommands.js';
+import { PROJECT_ID } from './emulators.js';
 import { createFakeAdapters } from './fakes/createFakeAdapters.js';
 import { createFailingModel } from './fakes/failingModel.js';
 import { createScriptedModel } from './fakes/scriptedModel.js';
+
+// Without `serviceAccountId`, enqueueing a task requests it from the cloud metadata address.
+initializeApp({ projectId: PROJECT_ID, serviceAccountId: 'emulator@example.com' });
 
 function createAdapters() {
   const languageModel = process.env.MODEL_BASE_URL
