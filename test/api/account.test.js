@@ -23,7 +23,7 @@ async function createFullAccount() {
   await account.callRoute('saveAppleToken', { refreshToken: `secret-${account.uid}` });
   await account.callRoute(
     'verifyPurchase',
-    buildFakeProof(buildFakePurchase('active', Date.now())),
+    buildFakeProof({ ...buildFakePurchase('active', Date.now()), orderId: account.uid }),
   );
   await backend.dependencies.fileStore.saveFile(
     `users/${account.uid}/photos/a.jpg`,
