@@ -7,8 +7,12 @@ function createApiError({ status, code, message }) {
   return new ApiError(status, code, message);
 }
 
-function buildJsonRequest(body) {
-  return { headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) };
+export function buildJsonRequest(body) {
+  return {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+  };
 }
 
 async function readEventStream(response, onChunk) {

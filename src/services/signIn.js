@@ -1,5 +1,6 @@
 import { AuthRequest } from 'expo-auth-session';
 import { SIGN_IN_CANCELLED_ERROR, SIGN_IN_REDIRECT_URI } from '@morrow/functions/domain/signIn';
+import { buildJsonRequest } from './apiClient';
 
 /**
  * @typedef {object} ProviderTokens
@@ -28,9 +29,7 @@ function isCancellation({ type, error }) {
 export function createSignInService({ apiUrl }) {
   async function exchangeCode(body) {
     const response = await fetch(`${apiUrl}/finishSignIn`, {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
+      ...buildJsonRequest(body),
       signal: AbortSignal.timeout(EXCHANGE_TIMEOUT_MS),
     });
     if (!response.ok) throw new Error(`finishSignIn responded with ${response.status}`);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { OAuthProvider, onAuthStateChanged, signInWithCredential, signOut } from 'firebase/auth';
 import { createStore } from 'zustand';
-import { createApiClient } from '@/services/apiClient';
+import { buildJsonRequest, createApiClient } from '@/services/apiClient';
 import { getDeviceTimeZone } from '@/shared/utils/device';
 import { openSession } from '@/storage/openSession';
 import { createStorageArea } from '@/storage/storageArea';
@@ -9,11 +9,7 @@ import { SIGNED_IN_UID_KEY, STORAGE_AREAS } from '@/storage/storageKeys';
 import { clearDevice } from './clearDevice';
 
 async function fetchIsAccountDeleted(apiUrl, uid) {
-  const response = await fetch(`${apiUrl}/getAccountStatus`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ uid }),
-  });
+  const response = await fetch(`${apiUrl}/getAccountStatus`, buildJsonRequest({ uid }));
   return (await response.json()).isDeleted;
 }
 
